@@ -1,0 +1,22 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Svg } from 'react-native-svg';
+
+export type ViewBoxSize = { width: number; height: number };
+
+type IllustrationCanvasProps = {
+  /** Rendered width in dp. The height follows the aspect ratio of `viewBoxSize`. */
+  width: number;
+  viewBoxSize?: ViewBoxSize;
+  children: ReactNode;
+};
+
+const DEFAULT_VIEW_BOX_SIZE: ViewBoxSize = { width: 96, height: 96 };
+
+/** The SVG root of every illustration. It is decorative, so screen readers skip it. */
+export function IllustrationCanvas({ width, viewBoxSize = DEFAULT_VIEW_BOX_SIZE, children }: IllustrationCanvasProps): ReactElement {
+  return (
+    <Svg width={width} height={(width * viewBoxSize.height) / viewBoxSize.width} viewBox={`0 0 ${viewBoxSize.width} ${viewBoxSize.height}`} aria-hidden>
+      {children}
+    </Svg>
+  );
+}
