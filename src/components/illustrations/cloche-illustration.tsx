@@ -1,7 +1,10 @@
 import type { ComponentType, ReactElement } from 'react';
 import { Circle, G, Path, Rect } from 'react-native-svg';
 
-import { IllustrationCanvas, type ViewBoxSize } from '@/components/illustrations/illustration-canvas';
+import {
+  IllustrationCanvas,
+  type ViewBoxSize,
+} from '@/components/illustrations/illustration-canvas';
 import { BROWN, CREAM, GOLD, INDIGO, ORANGE, RED, WHITE } from '@/components/illustrations/palette';
 import { Stroke } from '@/components/illustrations/stroke';
 
@@ -59,10 +62,17 @@ function LidShapes({ expression }: { expression: ClocheExpression }): ReactEleme
       <Circle cx={120} cy={16} r={13} fill={GOLD.base} />
       <Path d="M20 136C20 76 63 34 120 34s100 42 100 102z" fill={GOLD.base} />
       <Path d="M142 36.2C187 45 220 83 220 136h-26c0-44-18-81-52-99.8z" fill={GOLD.shade} />
-      <Stroke d="M44 98c6-19 20-35 39-43M40 114h.01M115.5 11.5h.01" color={GOLD.highlight} width={8} />
+      <Stroke
+        d="M44 98c6-19 20-35 39-43M40 114h.01M115.5 11.5h.01"
+        color={GOLD.highlight}
+        width={8}
+      />
       <Rect x={10} y={132} width={220} height={14} rx={7} fill={GOLD.dark} />
       <Rect x={24} y={136} width={54} height={4} rx={2} fill={GOLD.base} />
-      <Path d="M73 110a10 6.5 0 0 0 20 0a10 6.5 0 0 0-20 0M147 110a10 6.5 0 0 0 20 0a10 6.5 0 0 0-20 0" fill={ORANGE.light} />
+      <Path
+        d="M73 110a10 6.5 0 0 0 20 0a10 6.5 0 0 0-20 0M147 110a10 6.5 0 0 0 20 0a10 6.5 0 0 0-20 0"
+        fill={ORANGE.light}
+      />
       <Face />
     </>
   );
@@ -78,7 +88,13 @@ function PlateShapes(): ReactElement {
 }
 
 function HappyFace(): ReactElement {
-  return <Stroke d="M87 97q8-10 16 0M137 97q8-10 16 0M110 107q10 11 20 0" color={BROWN.dark} width={4.5} />;
+  return (
+    <Stroke
+      d="M87 97q8-10 16 0M137 97q8-10 16 0M110 107q10 11 20 0"
+      color={BROWN.dark}
+      width={4.5}
+    />
+  );
 }
 
 function AsleepFace(): ReactElement {
@@ -107,8 +123,12 @@ function ApologeticFace(): ReactElement {
   return (
     <>
       <Stroke d="M96 95v2M144 95v2" color={BROWN.dark} width={10} />
-      <Stroke d="M87 83q9 0 15-6M153 83q-9 0-15-6M111 112q11 6 20-3" color={BROWN.dark} width={4.5} />
-      <Path d="M174 66c5 7 8 11 8 15a8 8 0 0 1-16 0c0-4 3-8 8-15z" fill={WHITE} />
+      <Stroke
+        d="M87 83q9 0 15-6M153 83q-9 0-15-6M111 112q11 6 20-3"
+        color={BROWN.dark}
+        width={4.5}
+      />
+      <Path d="M169 70c5 7 8 11 8 15a8 8 0 0 1-16 0c0-4 3-8 8-15z" fill={WHITE} />
     </>
   );
 }

@@ -8,5 +8,14 @@ type StrokeProps = { d: string; color: string; width: number };
  * diameter `width`, so one node can hold several dots.
  */
 export function Stroke({ d, color, width }: StrokeProps): ReactElement {
-  return <Path d={d} fill="none" stroke={color} strokeWidth={width} strokeLinecap="round" strokeLinejoin="round" />;
+  return (
+    <Path
+      d={d}
+      fill="none"
+      stroke={color}
+      strokeWidth={width}
+      strokeLinecap="round"
+      strokeLinejoin="round"
+    />
+  );
 }
