@@ -1,0 +1,118 @@
+import * as Notifications from 'expo-notifications';
+import { DateTime } from 'luxon';
+import { Linking, Platform } from 'react-native';
+
+import type { NotificationKind, NotificationService } from '@/domain/services/notification-service';
+import type { Unsubscribe } from '@/domain/services/unsubscribe';
+
+// Each NotificationKind is also the request identifier and the Android channel id.
+const CONTENT_BY_KIND: Record<NotificationKind, Notifications.NotificationContentInput> = {
+  reminder: {
+    title: 'The menu is open',
+    body: 'There’s something small here, if you fancy it.',
+    sound: true,
+  },
+  timer: {
+    title: 'Your timer has finished',
+    body: 'Stop here or carry on. Either is fine.',
+    sound: true,
+  },
+};
+
+const FOREGROUND_BEHAVIOR: Notifications.NotificationBehavior = {
+  shouldShowBanner: true,
+  shouldShowList: true,
+  // Android shows no banner when shouldPlaySound is false.
+  shouldPlaySound: true,
+  shouldSetBadge: false,
+};
+
+async function createAndroidChannels(): Promise<void> {
+  if (Platform.OS !== 'android') return;
+  await Notifications.setNotificationChannelAsync('reminder', {
+    name: 'Daily reminder',
+    importance: Notifications.AndroidImportance.DEFAULT,
+    showBadge: false,
+  });
+  await Notifications.setNotificationChannelAsync('timer', {
+    name: 'Timer',
+    importance: Notifications.AndroidImportance.HIGH,
+    showBadge: false,
+  });
+}
+
+function isPermissionGranted(response: Notifications.NotificationPermissionsStatus): boolean {
+  // On Android 13 and later, response.granted can be true while notifications are disabled.
+  return response.status === 'granted';
+}
+
+async function requestPermission(): Promise<boolean> {
+  // Android 13 and later show the permission prompt only once a channel exists.
+  await createAndroidChannels();
+  const response = await Notifications.requestPermissionsAsync({
+    ios: { allowAlert: true, allowSound: true, allowBadge: false },
+  });
+  return isPermissionGranted(response);
+}
+
+async function scheduleNotification(
+  kind: NotificationKind,
+  trigger: Notifications.DailyTriggerInput | Notifications.DateTriggerInput,
+): Promise<void> {
+  // Android 12 and earlier grant the permission without a call to requestPermission.
+  await createAndroidChannels();
+  await Notifications.scheduleNotificationAsync({
+    identifier: kind,
+    content: CONTENT_BY_KIND[kind],
+    trigger: { ...trigger, channelId: kind },
+  });
+}
+
+function scheduleDailyReminder(timeOfDay: string): Promise<void> {
+  // Parsed in UTC, because a local daylight saving transition can skip timeOfDay.
+  const { hour, minute } = DateTime.fromISO(timeOfDay, { zone: 'utc' });
+  const type = Notifications.SchedulableTriggerInputTypes.DAILY;
+  return scheduleNotification('reminder', { type, hour, minute });
+}
+
+function scheduleTimerAlert(timestamp: number): Promise<void> {
+  // iOS rejects a trigger date in the past.
+  if (timestamp <= Date.now()) return Notifications.cancelScheduledNotificationAsync('timer');
+  // iOS truncates the date to whole seconds, which would deliver the alert before timestamp.
+  const date = Math.ceil(timestamp / 1000) * 1000;
+  const type = Notifications.SchedulableTriggerInputTypes.DATE;
+  return scheduleNotification('timer', { type, date });
+}
+
+function addTapListener(listener: (kind: NotificationKind) => void): Unsubscribe {
+  function reportTap(response: Notifications.NotificationResponse): void {
+    // The library retains every response, and the next subscriber would read it as a launch tap.
+    Notifications.clearLastNotificationResponse();
+    const { identifier } = response.notification.request;
+    if (identifier === 'reminder' || identifier === 'timer') listener(identifier);
+  }
+
+  const subscription = Notifications.addNotificationResponseReceivedListener(reportTap);
+  const launchResponse = Notifications.getLastNotificationResponse();
+  if (launchResponse) reportTap(launchResponse);
+  return () => subscription.remove();
+}
+
+export function createNotificationService(): NotificationService {
+  // Without a handler, a notification that arrives in the foreground is discarded.
+  Notifications.setNotificationHandler({ handleNotification: async () => FOREGROUND_BEHAVIOR });
+
+  return {
+    hasPermission: async () => isPermissionGranted(await Notifications.getPermissionsAsync()),
+    requestPermission,
+    requestExactAlarmPermission: async () => {
+      // The result is unused: after a refusal, the library schedules an inexact alarm.
+      await Notifications.requestExactAlarmPermissionsAsync();
+    },
+    scheduleDailyReminder,
+    scheduleTimerAlert,
+    cancelNotification: (kind) => Notifications.cancelScheduledNotificationAsync(kind),
+    addTapListener,
+    openSystemSettings: () => Linking.openSettings(),
+  };
+}
