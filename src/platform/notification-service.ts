@@ -1,4 +1,23 @@
-import * as Notifications from 'expo-notifications';
+import {
+  addNotificationResponseReceivedListener,
+  AndroidImportance,
+  cancelScheduledNotificationAsync,
+  clearLastNotificationResponse,
+  type DailyTriggerInput,
+  type DateTriggerInput,
+  getLastNotificationResponse,
+  getPermissionsAsync,
+  type NotificationBehavior,
+  type NotificationContentInput,
+  type NotificationPermissionsStatus,
+  type NotificationResponse,
+  requestExactAlarmPermissionsAsync,
+  requestPermissionsAsync,
+  SchedulableTriggerInputTypes,
+  scheduleNotificationAsync,
+  setNotificationChannelAsync,
+  setNotificationHandler,
+} from 'expo-notifications';
 import { DateTime } from 'luxon';
 import { Linking, Platform } from 'react-native';
 
@@ -6,7 +25,7 @@ import type { NotificationKind, NotificationService } from '@/domain/services/no
 import type { Unsubscribe } from '@/domain/services/unsubscribe';
 
 // Each NotificationKind is also the request identifier and the Android channel id.
-const CONTENT_BY_KIND: Record<NotificationKind, Notifications.NotificationContentInput> = {
+const CONTENT_BY_KIND: Record<NotificationKind, NotificationContentInput> = {
   reminder: {
     title: 'The menu is open',
     body: 'There’s something small here, if you fancy it.',
@@ -19,7 +38,7 @@ const CONTENT_BY_KIND: Record<NotificationKind, Notifications.NotificationConten
   },
 };
 
-const FOREGROUND_BEHAVIOR: Notifications.NotificationBehavior = {
+const FOREGROUND_BEHAVIOR: NotificationBehavior = {
   shouldShowBanner: true,
   shouldShowList: true,
   // Android shows no banner when shouldPlaySound is false.
@@ -29,19 +48,19 @@ const FOREGROUND_BEHAVIOR: Notifications.NotificationBehavior = {
 
 async function createAndroidChannels(): Promise<void> {
   if (Platform.OS !== 'android') return;
-  await Notifications.setNotificationChannelAsync('reminder', {
+  await setNotificationChannelAsync('reminder', {
     name: 'Daily reminder',
-    importance: Notifications.AndroidImportance.DEFAULT,
+    importance: AndroidImportance.DEFAULT,
     showBadge: false,
   });
-  await Notifications.setNotificationChannelAsync('timer', {
+  await setNotificationChannelAsync('timer', {
     name: 'Timer',
-    importance: Notifications.AndroidImportance.HIGH,
+    importance: AndroidImportance.HIGH,
     showBadge: false,
   });
 }
 
-function isPermissionGranted(response: Notifications.NotificationPermissionsStatus): boolean {
+function isPermissionGranted(response: NotificationPermissionsStatus): boolean {
   // On Android 13 and later, response.granted can be true while notifications are disabled.
   return response.status === 'granted';
 }
@@ -49,7 +68,7 @@ function isPermissionGranted(response: Notifications.NotificationPermissionsStat
 async function requestPermission(): Promise<boolean> {
   // Android 13 and later show the permission prompt only once a channel exists.
   await createAndroidChannels();
-  const response = await Notifications.requestPermissionsAsync({
+  const response = await requestPermissionsAsync({
     ios: { allowAlert: true, allowSound: true, allowBadge: false },
   });
   return isPermissionGranted(response);
@@ -57,11 +76,11 @@ async function requestPermission(): Promise<boolean> {
 
 async function scheduleNotification(
   kind: NotificationKind,
-  trigger: Notifications.DailyTriggerInput | Notifications.DateTriggerInput,
+  trigger: DailyTriggerInput | DateTriggerInput,
 ): Promise<void> {
   // Android 12 and earlier grant the permission without a call to requestPermission.
   await createAndroidChannels();
-  await Notifications.scheduleNotificationAsync({
+  await scheduleNotificationAsync({
     identifier: kind,
     content: CONTENT_BY_KIND[kind],
     trigger: { ...trigger, channelId: kind },
@@ -71,47 +90,47 @@ async function scheduleNotification(
 function scheduleDailyReminder(timeOfDay: string): Promise<void> {
   // Parsed in UTC, because a local daylight saving transition can skip timeOfDay.
   const { hour, minute } = DateTime.fromISO(timeOfDay, { zone: 'utc' });
-  const type = Notifications.SchedulableTriggerInputTypes.DAILY;
+  const type = SchedulableTriggerInputTypes.DAILY;
   return scheduleNotification('reminder', { type, hour, minute });
 }
 
 function scheduleTimerAlert(timestamp: number): Promise<void> {
   // iOS rejects a trigger date in the past.
-  if (timestamp <= Date.now()) return Notifications.cancelScheduledNotificationAsync('timer');
+  if (timestamp <= Date.now()) return cancelScheduledNotificationAsync('timer');
   // iOS truncates the date to whole seconds, which would deliver the alert before timestamp.
   const date = Math.ceil(timestamp / 1000) * 1000;
-  const type = Notifications.SchedulableTriggerInputTypes.DATE;
+  const type = SchedulableTriggerInputTypes.DATE;
   return scheduleNotification('timer', { type, date });
 }
 
 function addTapListener(listener: (kind: NotificationKind) => void): Unsubscribe {
-  function reportTap(response: Notifications.NotificationResponse): void {
+  function reportTap(response: NotificationResponse): void {
     // The library retains every response, and the next subscriber would read it as a launch tap.
-    Notifications.clearLastNotificationResponse();
+    clearLastNotificationResponse();
     const { identifier } = response.notification.request;
     if (identifier === 'reminder' || identifier === 'timer') listener(identifier);
   }
 
-  const subscription = Notifications.addNotificationResponseReceivedListener(reportTap);
-  const launchResponse = Notifications.getLastNotificationResponse();
+  const subscription = addNotificationResponseReceivedListener(reportTap);
+  const launchResponse = getLastNotificationResponse();
   if (launchResponse) reportTap(launchResponse);
   return () => subscription.remove();
 }
 
 export function createNotificationService(): NotificationService {
   // Without a handler, a notification that arrives in the foreground is discarded.
-  Notifications.setNotificationHandler({ handleNotification: async () => FOREGROUND_BEHAVIOR });
+  setNotificationHandler({ handleNotification: async () => FOREGROUND_BEHAVIOR });
 
   return {
-    hasPermission: async () => isPermissionGranted(await Notifications.getPermissionsAsync()),
+    hasPermission: async () => isPermissionGranted(await getPermissionsAsync()),
     requestPermission,
     requestExactAlarmPermission: async () => {
       // The result is unused: after a refusal, the library schedules an inexact alarm.
-      await Notifications.requestExactAlarmPermissionsAsync();
+      await requestExactAlarmPermissionsAsync();
     },
     scheduleDailyReminder,
     scheduleTimerAlert,
-    cancelNotification: (kind) => Notifications.cancelScheduledNotificationAsync(kind),
+    cancelNotification: (kind) => cancelScheduledNotificationAsync(kind),
     addTapListener,
     openSystemSettings: () => Linking.openSettings(),
   };
