@@ -1,16 +1,12 @@
 import {
-  addNotificationResponseReceivedListener,
   AndroidImportance,
   cancelScheduledNotificationAsync,
-  clearLastNotificationResponse,
   type DailyTriggerInput,
   type DateTriggerInput,
-  getLastNotificationResponse,
   getPermissionsAsync,
   type NotificationBehavior,
   type NotificationContentInput,
   type NotificationPermissionsStatus,
-  type NotificationResponse,
   requestExactAlarmPermissionsAsync,
   requestPermissionsAsync,
   SchedulableTriggerInputTypes,
@@ -22,7 +18,8 @@ import { DateTime } from 'luxon';
 import { Linking, Platform } from 'react-native';
 
 import type { NotificationKind, NotificationService } from '@/domain/services/notification-service';
-import type { Unsubscribe } from '@/domain/services/unsubscribe';
+
+import { addTapListener } from './notification-taps';
 
 // Each NotificationKind is also the request identifier and the Android channel id.
 const CONTENT_BY_KIND: Record<NotificationKind, NotificationContentInput> = {
@@ -101,20 +98,6 @@ function scheduleTimerAlert(timestamp: number): Promise<void> {
   const date = Math.ceil(timestamp / 1000) * 1000;
   const type = SchedulableTriggerInputTypes.DATE;
   return scheduleNotification('timer', { type, date });
-}
-
-function addTapListener(listener: (kind: NotificationKind) => void): Unsubscribe {
-  function reportTap(response: NotificationResponse): void {
-    // The library retains every response, and the next subscriber would read it as a launch tap.
-    clearLastNotificationResponse();
-    const { identifier } = response.notification.request;
-    if (identifier === 'reminder' || identifier === 'timer') listener(identifier);
-  }
-
-  const subscription = addNotificationResponseReceivedListener(reportTap);
-  const launchResponse = getLastNotificationResponse();
-  if (launchResponse) reportTap(launchResponse);
-  return () => subscription.remove();
 }
 
 export function createNotificationService(): NotificationService {

@@ -47,7 +47,7 @@ export function createPurchaseFlow(): PurchaseFlow {
       if (request) request.resolve('purchased');
       else listeners.forEach((listener) => listener(entitlement));
     } catch (error) {
-      // Without a request there is no caller to tell. The next entitlement check finds the purchase.
+      // When request is null, the next entitlement check finds the purchase.
       request?.reject(error);
     }
   }

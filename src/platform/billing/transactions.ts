@@ -24,7 +24,7 @@ export async function finishPurchases(purchases: Purchase[]): Promise<void> {
   );
 }
 
-/** Covers purchases that completed while the app was closed. Never rejects, like finishPurchases. */
+/** Covers purchases that completed while the app was closed. Never rejects. */
 export async function finishOutstandingPurchases(): Promise<void> {
   const purchases = await queryUnfinishedPurchases().catch(() => []);
   await finishPurchases(purchases);
