@@ -1,3 +1,5 @@
+import type { Course } from '@/domain/course';
+
 export type TintName = 'green' | 'amber' | 'red' | 'pink' | 'indigo' | 'teal';
 
 /** A background colour and the text colour that is legible on it. */
@@ -19,4 +21,23 @@ export const DARK_TINTS: Record<TintName, Tint> = {
   pink: { container: '#432633', content: '#F7B0CC' },
   indigo: { container: '#292E4F', content: '#BBC2FA' },
   teal: { container: '#193B38', content: '#94DACF' },
+};
+
+export const COURSE_TINT_NAMES: Record<Course, TintName> = {
+  amuse: 'green',
+  starter: 'amber',
+  main: 'red',
+  dessert: 'pink',
+  special: 'indigo',
+};
+
+/** Saturated colours for decoration, in both themes. They are never used for text. */
+export const VIVID_COLORS: Record<TintName | 'gold', string> = {
+  green: '#86A836',
+  amber: '#F0902F',
+  red: '#E8613F',
+  pink: '#F08DB2',
+  indigo: '#7C87DE',
+  teal: '#3FA588',
+  gold: '#F6C453',
 };

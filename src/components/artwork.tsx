@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+
+import type { Course } from '@/domain/course';
+import { useAppTheme } from '@/theme/theme';
+import { COURSE_TINT_NAMES, type TintName } from '@/theme/tints';
+
+import { Circle } from './circle';
+import { CourseIllustration } from './illustrations/course-illustration';
+import { getPackTintName, PackIllustration } from './illustrations/pack-illustration';
+
+/** A pack, a course or an activity. The pack takes precedence over the course. */
+export type ArtworkSubject = { packId?: string | null; course?: Course };
+
+type ArtworkProps = { subject: ArtworkSubject; size: number };
+
+export function getTintName({ packId, course = 'special' }: ArtworkSubject): TintName {
+  return packId ? getPackTintName(packId) : COURSE_TINT_NAMES[course];
+}
+
+export function Artwork({
+  subject: { packId, course = 'special' },
+  size,
+}: ArtworkProps): ReactElement {
+  return packId ? (
+    <PackIllustration packId={packId} size={size} />
+  ) : (
+    <CourseIllustration course={course} size={size} />
+  );
+}
+
+export function ArtworkBadge({ subject, size }: ArtworkProps): ReactElement {
+  const { tints } = useAppTheme();
+  return (
+    <Circle size={size} color={tints[getTintName(subject)].container}>
+      <Artwork subject={subject} size={Math.round(size * 0.72)} />
+    </Circle>
+  );
+}

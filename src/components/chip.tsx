@@ -1,0 +1,97 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, type ViewProps } from 'react-native';
+
+import { getHitSlop, RADII, SPACING } from '@/theme/metrics';
+import { useAppTheme } from '@/theme/theme';
+
+import { AppText } from './app-text';
+import { flex } from './box';
+import { Icon } from './icon';
+import { Touchable, type PressHandler } from './touchable';
+
+const CHIP_HEIGHT = 40;
+const HIT_SLOP = getHitSlop(CHIP_HEIGHT);
+
+type ChipProps = { label: string; onPress: PressHandler };
+
+type ChoiceChipProps = ChipProps & { isSelected: boolean; onLayout?: ViewProps['onLayout'] };
+
+/** One option of a single-choice group. Selection inverts its lightness, not only its hue. */
+export function ChoiceChip({
+  label,
+  isSelected,
+  onPress,
+  onLayout,
+}: ChoiceChipProps): ReactElement {
+  const { colors } = useAppTheme();
+  const backgroundColor = isSelected ? colors.onSurface : colors.surface;
+  const borderColor = isSelected ? colors.onSurface : colors.outlineVariant;
+  return (
+    <Touchable
+      role="radio"
+      aria-label={label}
+      aria-checked={isSelected}
+      onPress={onPress}
+      onLayout={onLayout}
+      hitSlop={HIT_SLOP}
+      style={[styles.chip, { backgroundColor, borderColor }]}
+    >
+      <AppText
+        variant="labelSmall"
+        color={isSelected ? 'background' : 'onSurface'}
+        style={flex.shrink}
+      >
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+export function RemovableChip({ label, onPress }: ChipProps): ReactElement {
+  const { container, content } = useAppTheme().tints.teal;
+  return (
+    <Touchable
+      aria-label={`Remove filter: ${label}`}
+      onPress={onPress}
+      hitSlop={HIT_SLOP}
+      style={[styles.chip, { backgroundColor: container, borderColor: content }]}
+    >
+      <AppText variant="labelSmall" tint="teal">
+        {label}
+      </AppText>
+      <Icon name="close" size={14} tint="teal" />
+    </Touchable>
+  );
+}
+
+/** Summarises the filters on a brand background, and opens them. */
+export function FilterSummaryChip({ label, onPress }: ChipProps): ReactElement {
+  const { colors } = useAppTheme();
+  return (
+    <Touchable
+      aria-label={`Filters: ${label}`}
+      onPress={onPress}
+      hitSlop={HIT_SLOP}
+      style={[styles.chip, { borderColor: colors.onBrandVariant, alignSelf: 'center' }]}
+    >
+      <Icon name="filters" size={16} color="onBrand" />
+      <AppText variant="labelSmall" color="onBrand" style={flex.shrink}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    maxWidth: '100%',
+    minHeight: CHIP_HEIGHT,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xxs,
+    borderWidth: 1,
+    borderRadius: RADII.sheet,
+  },
+});

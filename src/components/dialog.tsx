@@ -1,0 +1,101 @@
+import {
+  createContext,
+  use,
+  useEffect,
+  useState,
+  type Dispatch,
+  type ReactElement,
+  type ReactNode,
+  type SetStateAction,
+} from 'react';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Portal } from 'react-native-paper';
+
+import { RADII, SPACING } from '@/theme/metrics';
+import { useAppTheme } from '@/theme/theme';
+import { useLayout } from '@/theme/use-layout';
+
+import { AppText } from './app-text';
+import { Column, flex } from './box';
+import { Reveal } from './reveal';
+import { useAnnouncement } from './use-announcement';
+
+const MAX_DIALOG_WIDTH = 400;
+
+const DialogCountContext = createContext<Dispatch<SetStateAction<number>>>(() => {});
+
+/** Hides the screens from screen readers while a dialog is open. Paper does so only on iOS. */
+export function DialogHost({ children }: { children: ReactNode }): ReactElement {
+  const [dialogCount, setDialogCount] = useState(0);
+  return (
+    <DialogCountContext value={setDialogCount}>
+      <Portal.Host>
+        <View aria-hidden={dialogCount > 0} collapsable={false} style={flex.fill}>
+          {children}
+        </View>
+      </Portal.Host>
+    </DialogCountContext>
+  );
+}
+
+type DialogProps = {
+  title: string;
+  text: string;
+  /** Handles the backdrop and Android's back button. Without it, both are ignored. */
+  onDismiss?(): void;
+  children: ReactNode;
+};
+
+/** Open for as long as it is mounted. */
+export function Dialog({ title, text, onDismiss, children }: DialogProps): ReactElement {
+  const { colors } = useAppTheme();
+  const { contentWidth, windowHeight } = useLayout();
+  const setDialogCount = use(DialogCountContext);
+  useAnnouncement(title);
+  useEffect(() => {
+    Keyboard.dismiss();
+    setDialogCount((count) => count + 1);
+    return () => setDialogCount((count) => count - 1);
+  }, [setDialogCount]);
+
+  return (
+    <Portal>
+      <Reveal effect="fade" style={StyleSheet.absoluteFill}>
+        <Modal
+          visible
+          dismissable={onDismiss !== undefined}
+          onDismiss={onDismiss}
+          overlayAccessibilityLabel="Dismiss"
+          contentContainerStyle={[
+            styles.dialog,
+            { width: Math.min(contentWidth, MAX_DIALOG_WIDTH), backgroundColor: colors.surface },
+          ]}
+        >
+          <ScrollView
+            role="alertdialog"
+            aria-label={title}
+            bounces={false}
+            style={{ maxHeight: windowHeight * 0.85 }}
+            contentContainerStyle={styles.content}
+          >
+            <AppText role="heading" variant="heading" isCentered>
+              {title}
+            </AppText>
+            <AppText variant="body" color="onSurfaceVariant" isCentered>
+              {text}
+            </AppText>
+            <Column gap="xs" style={styles.actions}>
+              {children}
+            </Column>
+          </ScrollView>
+        </Modal>
+      </Reveal>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  dialog: { alignSelf: 'center', borderRadius: RADII.sheet },
+  content: { gap: SPACING.xs, padding: SPACING.xl },
+  actions: { marginTop: SPACING.sm },
+});

@@ -1,0 +1,49 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { VIVID_COLORS } from '@/theme/tints';
+
+import { Sparkle } from './illustrations/sparkle';
+import { Reveal } from './reveal';
+
+/** x and y locate the centre, in percent of the decorated element's size. */
+type SparklePosition = { x: number; y: number; size: number; color: keyof typeof VIVID_COLORS };
+
+const LAYOUTS = {
+  sides: [
+    { x: -12, y: 52, size: 22, color: 'amber' },
+    { x: 112, y: 26, size: 16, color: 'teal' },
+  ],
+  corners: [
+    { x: 8, y: 8, size: 30, color: 'gold' },
+    { x: 91, y: 14, size: 20, color: 'gold' },
+    { x: 92, y: 84, size: 14, color: 'pink' },
+  ],
+  burst: [
+    { x: -6, y: 18, size: 30, color: 'gold' },
+    { x: 30, y: -5, size: 14, color: 'indigo' },
+    { x: 101, y: 5, size: 22, color: 'pink' },
+    { x: 110, y: 80, size: 28, color: 'teal' },
+    { x: -11, y: 90, size: 16, color: 'red' },
+  ],
+} satisfies Record<string, SparklePosition[]>;
+
+type SparklesProps = { layout: keyof typeof LAYOUTS; children: ReactNode };
+
+export function Sparkles({ layout, children }: SparklesProps): ReactElement {
+  return (
+    <View>
+      {children}
+      {LAYOUTS[layout].map(({ x, y, size, color }, index) => (
+        <Reveal
+          key={index}
+          effect="pop"
+          delayMs={200 + index * 60}
+          style={{ position: 'absolute', left: `${x}%`, top: `${y}%`, margin: -size / 2 }}
+        >
+          <Sparkle size={size} color={VIVID_COLORS[color]} />
+        </Reveal>
+      ))}
+    </View>
+  );
+}

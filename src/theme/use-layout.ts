@@ -1,0 +1,33 @@
+import { useWindowDimensions } from 'react-native';
+
+import { MAX_CONTENT_WIDTH, SPACING } from './metrics';
+
+type Layout = {
+  windowWidth: number;
+  windowHeight: number;
+  contentWidth: number;
+  /** The horizontal padding that centres a column of contentWidth. */
+  gutter: number;
+  /** True if illustrations must shrink to leave height for the text. */
+  isShort: boolean;
+  /** True if a row has too little width for its optional decoration. */
+  isNarrow: boolean;
+  /** True if rows must stack and footers must scroll. */
+  hasLargeText: boolean;
+};
+
+export function useLayout(): Layout {
+  const { width, height, fontScale } = useWindowDimensions();
+  const isSmallPhone = width < 360;
+  const hasLargeText = fontScale > 1.3;
+  const gutter = Math.max(isSmallPhone ? SPACING.md : SPACING.lg, (width - MAX_CONTENT_WIDTH) / 2);
+  return {
+    windowWidth: width,
+    windowHeight: height,
+    contentWidth: width - 2 * gutter,
+    gutter,
+    isShort: height < 740 || hasLargeText,
+    isNarrow: isSmallPhone || hasLargeText,
+    hasLargeText,
+  };
+}
