@@ -1,8 +1,10 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { RADII, SPACING } from '@/theme/metrics';
 import { useAppTheme } from '@/theme/theme';
+
+export const CARD_BORDER_WIDTH = 1;
 
 type CardSegmentProps = ViewProps & { isFirst?: boolean; isLast?: boolean };
 
@@ -32,7 +34,10 @@ export function Card(props: ViewProps): ReactElement {
   return <CardSegment {...props} isFirst isLast />;
 }
 
-export const CARD_BORDER_WIDTH = 1;
+export function BrandCard({ children }: { children: ReactNode }): ReactElement {
+  const { colors } = useAppTheme();
+  return <View style={[styles.brandCard, { backgroundColor: colors.brand }]}>{children}</View>;
+}
 
 const styles = StyleSheet.create({
   segment: {
@@ -40,6 +45,7 @@ const styles = StyleSheet.create({
     borderRightWidth: CARD_BORDER_WIDTH,
     overflow: 'hidden',
   },
+  brandCard: { gap: SPACING.sm, padding: SPACING.md, borderRadius: RADII.card },
   first: {
     paddingTop: SPACING.xxs,
     borderTopWidth: CARD_BORDER_WIDTH,

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, type ViewProps } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { getHitSlop, RADII, SPACING } from '@/theme/metrics';
 import { useAppTheme } from '@/theme/theme';
@@ -14,15 +14,10 @@ const HIT_SLOP = getHitSlop(CHIP_HEIGHT);
 
 type ChipProps = { label: string; onPress: PressHandler };
 
-type ChoiceChipProps = ChipProps & { isSelected: boolean; onLayout?: ViewProps['onLayout'] };
+type ChoiceChipProps = ChipProps & { isSelected: boolean };
 
 /** One option of a single-choice group. Selection inverts its lightness, not only its hue. */
-export function ChoiceChip({
-  label,
-  isSelected,
-  onPress,
-  onLayout,
-}: ChoiceChipProps): ReactElement {
+export function ChoiceChip({ label, isSelected, onPress }: ChoiceChipProps): ReactElement {
   const { colors } = useAppTheme();
   const backgroundColor = isSelected ? colors.onSurface : colors.surface;
   const borderColor = isSelected ? colors.onSurface : colors.outlineVariant;
@@ -32,7 +27,6 @@ export function ChoiceChip({
       aria-label={label}
       aria-checked={isSelected}
       onPress={onPress}
-      onLayout={onLayout}
       hitSlop={HIT_SLOP}
       style={[styles.chip, { backgroundColor, borderColor }]}
     >

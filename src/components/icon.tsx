@@ -11,6 +11,7 @@ import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
 import { CircleIcon } from 'phosphor-react-native/src/icons/Circle';
 import { ClockIcon } from 'phosphor-react-native/src/icons/Clock';
 import { CreditCardIcon } from 'phosphor-react-native/src/icons/CreditCard';
+import { CrownSimpleIcon } from 'phosphor-react-native/src/icons/CrownSimple';
 import { DeviceMobileIcon } from 'phosphor-react-native/src/icons/DeviceMobile';
 import { DownloadSimpleIcon } from 'phosphor-react-native/src/icons/DownloadSimple';
 import { ExportIcon } from 'phosphor-react-native/src/icons/Export';
@@ -24,8 +25,10 @@ import { InfinityIcon } from 'phosphor-react-native/src/icons/Infinity';
 import { InfoIcon } from 'phosphor-react-native/src/icons/Info';
 import { LockKeyIcon } from 'phosphor-react-native/src/icons/LockKey';
 import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
+import { PauseIcon } from 'phosphor-react-native/src/icons/Pause';
 import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
 import { PersonSimpleIcon } from 'phosphor-react-native/src/icons/PersonSimple';
+import { PlayIcon } from 'phosphor-react-native/src/icons/Play';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import { ReceiptIcon } from 'phosphor-react-native/src/icons/Receipt';
 import { SlidersHorizontalIcon } from 'phosphor-react-native/src/icons/SlidersHorizontal';
@@ -58,6 +61,7 @@ const ICONS = {
   clock: ClockIcon,
   close: XIcon,
   collapse: CaretUpIcon,
+  crown: CrownSimpleIcon,
   document: FileTextIcon,
   download: DownloadSimpleIcon,
   edit: PencilSimpleIcon,
@@ -77,7 +81,9 @@ const ICONS = {
   otherPeople: UsersIcon,
   outdoors: TreeIcon,
   packs: SquaresFourIcon,
+  pause: PauseIcon,
   payment: CreditCardIcon,
+  play: PlayIcon,
   refresh: ArrowsClockwiseIcon,
   screen: DeviceMobileIcon,
   search: MagnifyingGlassIcon,

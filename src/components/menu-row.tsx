@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Line, Svg } from 'react-native-svg';
 
@@ -42,7 +42,7 @@ function DottedLeader(): ReactElement {
   );
 }
 
-export const MenuRow = memo(function MenuRow({
+export function MenuRow({
   activity,
   sourceLabel,
   isNew,
@@ -90,7 +90,7 @@ export const MenuRow = memo(function MenuRow({
       </Row>
     </Touchable>
   );
-});
+}
 
 const styles = StyleSheet.create({
   row: {

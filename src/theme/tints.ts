@@ -1,3 +1,4 @@
+import type { Requirement } from '@/domain/activity';
 import type { Course } from '@/domain/course';
 
 export type TintName = 'green' | 'amber' | 'red' | 'pink' | 'indigo' | 'teal';
@@ -40,4 +41,13 @@ export const VIVID_COLORS: Record<TintName | 'gold', string> = {
   indigo: '#7C87DE',
   teal: '#3FA588',
   gold: '#F6C453',
+};
+
+export const REQUIREMENT_TINT_NAMES: Record<Requirement, TintName> = {
+  standing: 'amber',
+  outdoors: 'green',
+  food: 'red',
+  noise: 'indigo',
+  otherPeople: 'pink',
+  screen: 'teal',
 };

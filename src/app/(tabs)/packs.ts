@@ -1,0 +1,1 @@
+export { PacksScreen as default } from '@/screens/packs/packs-screen';

@@ -1,0 +1,1 @@
+export { ActivityFormScreen as default } from '@/screens/activity-form/activity-form-screen';

@@ -1,0 +1,1 @@
+export { HiddenItemsScreen as default } from '@/screens/hidden-items/hidden-items-screen';

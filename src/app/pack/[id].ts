@@ -1,0 +1,1 @@
+export { PackScreen as default } from '@/screens/pack/pack-screen';

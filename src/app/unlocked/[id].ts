@@ -1,0 +1,1 @@
+export { PackUnlockedScreen as default } from '@/screens/pack-unlocked/pack-unlocked-screen';

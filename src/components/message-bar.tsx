@@ -1,0 +1,61 @@
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { FLOATING_SHADOW, MIN_TOUCH_SIZE, RADII, SPACING } from '@/theme/metrics';
+import { useAppTheme } from '@/theme/theme';
+
+import { AppText } from './app-text';
+import { flex } from './box';
+import { Button } from './button';
+import { Reveal } from './reveal';
+import { useAnnouncement } from './use-announcement';
+
+const MESSAGE_TIMEOUT_MS = 5000;
+const UNDO_TIMEOUT_MS = 10_000;
+
+type MessageBarProps = { text: string; onUndo?(): unknown; onDismiss(): void };
+
+export function MessageBar({ text, onUndo, onDismiss }: MessageBarProps): ReactElement {
+  const { colors } = useAppTheme();
+  useAnnouncement(text);
+
+  const timeoutMs = onUndo ? UNDO_TIMEOUT_MS : MESSAGE_TIMEOUT_MS;
+  const dismissMessage = useEffectEvent(onDismiss);
+  useEffect(() => {
+    const timeoutId = setTimeout(() => dismissMessage(), timeoutMs);
+    return () => clearTimeout(timeoutId);
+  }, [timeoutMs]);
+
+  function undoAction(): unknown {
+    onDismiss();
+    return onUndo?.();
+  }
+
+  return (
+    <Reveal
+      effect="fade"
+      style={[
+        flex.row,
+        styles.bar,
+        !onUndo && styles.passThrough,
+        { backgroundColor: colors.onSurface },
+      ]}
+    >
+      <AppText variant="labelSmall" color="background" style={styles.text}>
+        {text}
+      </AppText>
+      {onUndo && <Button label="Undo" variant="accent" isSmall onPress={undoAction} />}
+    </Reveal>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    minHeight: MIN_TOUCH_SIZE,
+    padding: SPACING.xxs,
+    borderRadius: RADII.card + SPACING.xxs,
+    boxShadow: FLOATING_SHADOW,
+  },
+  passThrough: { pointerEvents: 'none' },
+  text: { flex: 1, paddingHorizontal: SPACING.md, paddingVertical: SPACING.xs },
+});

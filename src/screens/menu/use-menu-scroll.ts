@@ -1,0 +1,77 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { useFocusEffect, useScrollToTop } from 'expo-router';
+import { useCallback, useEffect, useRef, useState, type RefObject } from 'react';
+import type { LayoutChangeEvent, NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
+
+import type { Course } from '@/domain/course';
+import { clearMenuScrollTarget } from '@/state/actions/menu-actions';
+import { useApp, useAppState } from '@/state/app-provider';
+import { selectContextFilters, selectCourseFilter } from '@/state/selectors/menu-selectors';
+
+import type { MenuItem } from './menu-items';
+import { HEADER_ROW_HEIGHT } from '../shared/screen-header';
+
+type MenuScroll = {
+  listRef: RefObject<FlashListRef<MenuItem> | null>;
+  /** True once the hero has scrolled away, and the compact header replaces it. */
+  isScrolled: boolean;
+  trackScroll(event: NativeSyntheticEvent<NativeScrollEvent>): void;
+  measureHero(event: LayoutChangeEvent): void;
+  measureFilterBar(event: LayoutChangeEvent): void;
+  scrollToCourse(course: Course): void;
+};
+
+export function useMenuScroll(items: MenuItem[]): MenuScroll {
+  const app = useApp();
+  const scrollTarget = useAppState((state) => state.menuScrollTarget);
+  const courseFilter = useAppState(selectCourseFilter);
+  const contextFilters = useAppState(selectContextFilters);
+  const [isScrolled, setIsScrolled] = useState(false);
+  const listRef = useRef<FlashListRef<MenuItem>>(null);
+  const filterBarHeight = useRef(0);
+  // The offset at which the list's filter bar lies exactly under the compact header's.
+  const compactOffset = useRef(Infinity);
+  useScrollToTop(listRef);
+
+  const scrollToCourse = useCallback(
+    (course: Course): void => {
+      const index = items.findIndex((item) => item.type === 'header' && item.course === course);
+      const viewOffset = -(HEADER_ROW_HEIGHT + filterBarHeight.current);
+      if (index >= 0) void listRef.current?.scrollToIndex({ index, viewOffset, animated: false });
+    },
+    [items],
+  );
+
+  // A new filter shows its results from the first row.
+  useEffect(() => {
+    const list = listRef.current;
+    if (list && list.getAbsoluteLastScrollOffset() > compactOffset.current) {
+      list.scrollToOffset({ offset: compactOffset.current, animated: false });
+    }
+  }, [courseFilter, contextFilters]);
+
+  useFocusEffect(
+    useCallback(() => {
+      if (scrollTarget === null) return;
+      scrollToCourse(scrollTarget);
+      clearMenuScrollTarget(app);
+    }, [app, scrollTarget, scrollToCourse]),
+  );
+
+  return {
+    listRef,
+    isScrolled,
+    scrollToCourse,
+    trackScroll: (event) =>
+      setIsScrolled(Math.ceil(event.nativeEvent.contentOffset.y) >= compactOffset.current),
+    measureHero: (event) => {
+      compactOffset.current = Math.max(
+        Math.floor(event.nativeEvent.layout.height) - HEADER_ROW_HEIGHT,
+        1,
+      );
+    },
+    measureFilterBar: (event) => {
+      filterBarHeight.current = event.nativeEvent.layout.height;
+    },
+  };
+}

@@ -1,0 +1,118 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ActivityListRow } from '@/components/activity-list-row';
+import { AppText } from '@/components/app-text';
+import { Column, flex } from '@/components/box';
+import { Button } from '@/components/button';
+import { Card } from '@/components/card';
+import { ClocheLid } from '@/components/illustrations/cloche-illustration';
+import { getPackTintName, PackIllustration } from '@/components/illustrations/pack-illustration';
+import { Reveal } from '@/components/reveal';
+import { Sparkles } from '@/components/sparkles';
+import { useAnnouncement } from '@/components/use-announcement';
+import { findPack, getPackActivities, type Pack } from '@/domain/catalogue';
+import { scrollMenuToPack } from '@/state/actions/menu-actions';
+import { useApp, useAppState } from '@/state/app-provider';
+import { SPACING } from '@/theme/metrics';
+import { useAppTheme } from '@/theme/theme';
+import { useLayout } from '@/theme/use-layout';
+
+import { NotFoundScreen } from '../errors/not-found-screen';
+import { openMenu } from '../shared/navigation';
+import { Screen } from '../shared/screen';
+
+function UnlockArtwork({ packId }: { packId: string }): ReactElement {
+  const { colors, tints } = useAppTheme();
+  const size = useLayout().isShort ? 120 : 180;
+  const tileStyle = {
+    width: size,
+    height: size,
+    borderWidth: size / 15,
+    borderRadius: size / 3,
+    borderColor: colors.brandVariant,
+    backgroundColor: tints[getPackTintName(packId)].container,
+  };
+  return (
+    <Sparkles layout="burst">
+      <Reveal effect="pop">
+        <View style={[flex.center, styles.tile, tileStyle]}>
+          <PackIllustration packId={packId} size={size * 0.64} />
+        </View>
+      </Reveal>
+      <Reveal
+        effect="pop"
+        delayMs={250}
+        style={{ position: 'absolute', right: -size * 0.18, bottom: -size * 0.04 }}
+      >
+        <View style={styles.lid}>
+          <ClocheLid width={size * 0.52} expression="delighted" />
+        </View>
+      </Reveal>
+    </Sparkles>
+  );
+}
+
+type PackUnlockedProps = { pack: Pack; wasAlreadyAvailable: boolean };
+
+function PackUnlockedContent({ pack, wasAlreadyAvailable }: PackUnlockedProps): ReactElement {
+  const app = useApp();
+  const activities = getPackActivities(
+    useAppState((state) => state.catalogue),
+    pack.id,
+  );
+  const overline = wasAlreadyAvailable ? 'You’ve earned a star for' : 'New on your menu';
+  useAnnouncement(`${overline}: ${pack.name}`);
+
+  async function showPackOnMenu(): Promise<void> {
+    await scrollMenuToPack(app, pack.id);
+    openMenu();
+  }
+
+  return (
+    <Screen
+      background="brand"
+      footer={
+        wasAlreadyAvailable ? (
+          <Button label="Back to the menu" variant="accent" onPress={openMenu} />
+        ) : (
+          <Button label="See on menu" variant="accent" onPress={showPackOnMenu} />
+        )
+      }
+    >
+      <Column gap="lg" isCentered style={styles.heading}>
+        <UnlockArtwork packId={pack.id} />
+        <View>
+          <AppText variant="italic" color="onBrandVariant" isCentered>
+            {overline}
+          </AppText>
+          <AppText role="heading" variant="display" color="onBrand" isCentered>
+            {pack.name}
+          </AppText>
+        </View>
+      </Column>
+      <Reveal effect="fade" delayMs={150}>
+        <Card>
+          {activities.map((activity) => (
+            <ActivityListRow key={activity.id} activity={activity} />
+          ))}
+        </Card>
+      </Reveal>
+    </Screen>
+  );
+}
+
+export function PackUnlockedScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const pack = useAppState((state) => findPack(state.catalogue, id));
+  const packState = useAppState((state) => state.records.packStates.get(id));
+  if (!pack || !packState) return <NotFoundScreen />;
+  return <PackUnlockedContent pack={pack} wasAlreadyAvailable={packState.wasAlreadyAvailable} />;
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingTop: SPACING.xxl, paddingBottom: SPACING.xs },
+  tile: { transform: [{ rotate: '-7deg' }] },
+  lid: { transform: [{ rotate: '9deg' }] },
+});

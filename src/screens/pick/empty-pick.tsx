@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/button';
+import { EmptyState } from '@/components/empty-state';
+import { clearContextFilters } from '@/state/actions/menu-actions';
+import { useApp, useAppState } from '@/state/app-provider';
+import { selectCourseFilter, selectEligibleActivities } from '@/state/selectors/menu-selectors';
+
+import { EMPTY_COURSE_TEXT, useHasVisibleActivities } from '../shared/empty-scope';
+import { openHiddenItems, openNewActivityForm } from '../shared/navigation';
+import { useClocheExpression } from '../shared/use-cloche-expression';
+import { usePickActivity } from '../shared/use-pick-activity';
+
+/** The content of Chef’s Pick while it has no activity to show. */
+export function EmptyPick({ packId }: { packId: string | null }): ReactElement {
+  const app = useApp();
+  const course = useAppState(selectCourseFilter);
+  const canPick = useAppState((state) => selectEligibleActivities(state, packId).length > 0);
+  const isFilteredOut = useHasVisibleActivities(course, packId);
+  const expression = useClocheExpression();
+  const pickActivity = usePickActivity(packId, null);
+
+  if (canPick) {
+    return (
+      <EmptyState
+        isOnBrand
+        expression={expression}
+        title="Ready when you are"
+        text="There’s one small thing waiting under the lid."
+      >
+        <Button label="Lift the cloche" variant="accent" onPress={pickActivity} />
+      </EmptyState>
+    );
+  }
+  if (isFilteredOut) {
+    return (
+      <EmptyState
+        isOnBrand
+        expression="curious"
+        title="Nothing quite fits"
+        text="Your filters rule everything out, so that didn’t use a pick."
+      >
+        <Button label="Clear filters" variant="accent" onPress={() => clearContextFilters(app)} />
+      </EmptyState>
+    );
+  }
+  return (
+    <EmptyState
+      isOnBrand
+      expression="apologetic"
+      title="An empty plate"
+      text={
+        packId ? 'Nothing left in this pack – restore items or add your own.' : EMPTY_COURSE_TEXT
+      }
+    >
+      <Button label="Restore items" variant="accent" onPress={openHiddenItems} />
+      <Button label="Add your own" variant="brand" onPress={() => openNewActivityForm(course)} />
+    </EmptyState>
+  );
+}

@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/app-text';
+import { ArtworkBadge, getTintName } from '@/components/artwork';
+import { Column } from '@/components/box';
+import { useAnnouncement } from '@/components/use-announcement';
+import type { Activity } from '@/domain/activity';
+import { COURSE_LABELS, joinLabels } from '@/domain/labels';
+import { RADII, SPACING } from '@/theme/metrics';
+import { useAppTheme } from '@/theme/theme';
+import { useLayout } from '@/theme/use-layout';
+
+/** Activity Detail shows the rest of longer instructions. */
+const MAX_INSTRUCTION_LINE_COUNT = 6;
+
+export function PickCard({ activity }: { activity: Activity }): ReactElement {
+  const { colors } = useAppTheme();
+  const { isShort } = useLayout();
+  const summary = joinLabels(COURSE_LABELS[activity.course].name, activity.durationLabel);
+  useAnnouncement(`The chef picked: ${activity.title}. ${summary}`);
+  return (
+    <Column
+      gap={isShort ? 'xxs' : 'xs'}
+      isCentered
+      style={[
+        styles.card,
+        { backgroundColor: colors.surface, padding: isShort ? SPACING.md : SPACING.lg },
+      ]}
+    >
+      {!isShort && <ArtworkBadge subject={activity} size={76} />}
+      <AppText role="heading" variant={isShort ? 'subheading' : 'heading'} isCentered>
+        {activity.title}
+      </AppText>
+      {activity.instructions !== '' && (
+        <AppText
+          variant={isShort ? 'caption' : 'body'}
+          color="onSurfaceVariant"
+          isCentered
+          numberOfLines={MAX_INSTRUCTION_LINE_COUNT}
+        >
+          {activity.instructions}
+        </AppText>
+      )}
+      <AppText variant="italic" tint={getTintName(activity)} isCentered>
+        {summary}
+      </AppText>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    borderRadius: SPACING.xs,
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+  },
+});

@@ -1,0 +1,89 @@
+import type { ReactElement } from 'react';
+
+import { flex, Row } from '@/components/box';
+import { Button } from '@/components/button';
+import { FilterSummaryChip } from '@/components/chip';
+import type { Activity } from '@/domain/activity';
+import { findPack } from '@/domain/catalogue';
+import { COURSE_LABELS, ENERGY_LEVEL_LABELS, joinLabels, LOCATION_LABELS } from '@/domain/labels';
+import { setCurrentActivity } from '@/state/actions/current-activity-actions';
+import { useApp, useAppState } from '@/state/app-provider';
+import type { AppState, PickResult } from '@/state/app-state';
+import { selectActivity } from '@/state/selectors/activity-selectors';
+import { selectContextFilters, selectCourseFilter } from '@/state/selectors/menu-selectors';
+import { SPACING } from '@/theme/metrics';
+import { useLayout } from '@/theme/use-layout';
+
+import { EmptyPick } from './empty-pick';
+import { PickAnimation } from './pick-animation';
+import { PickCard } from './pick-card';
+import { PickHeader } from './pick-header';
+import { openActivity, openFilters } from '../shared/navigation';
+import { Screen } from '../shared/screen';
+import { usePickActivity } from '../shared/use-pick-activity';
+
+function selectFilterSummary(state: AppState, packId: string | null): string {
+  const course = selectCourseFilter(state);
+  const { energyLevel, location } = selectContextFilters(state);
+  const summary = joinLabels(
+    findPack(state.catalogue, packId)?.name ?? (course && COURSE_LABELS[course].sectionName),
+    energyLevel && ENERGY_LEVEL_LABELS[energyLevel],
+    location && LOCATION_LABELS[location],
+  );
+  return summary || 'Any course, any energy';
+}
+
+/** Returns undefined once the picked activity has been hidden or deleted. */
+function selectPickedActivity(state: AppState): Activity | undefined {
+  const activity = selectActivity(state, state.latestPick?.activityId);
+  return activity && !state.records.hiddenActivities.has(activity.id) ? activity : undefined;
+}
+
+function PickActions({ pick, activity }: { pick: PickResult; activity: Activity }): ReactElement {
+  const app = useApp();
+  const { isShort } = useLayout();
+  const filterSummary = useAppState((state) => selectFilterSummary(state, pick.packId));
+  const pickActivity = usePickActivity(pick.packId, null);
+
+  async function acceptPick(): Promise<void> {
+    if (await setCurrentActivity(app, activity.id)) openActivity(activity.id);
+  }
+
+  const buttonStyle = isShort ? flex.grow : ({ width: '100%' } as const);
+  return (
+    <>
+      <FilterSummaryChip label={filterSummary} onPress={() => openFilters(pick.packId)} />
+      <Row gap="xs" isWrapping style={{ marginTop: SPACING.xxs }}>
+        <Button label="Do this" variant="accent" onPress={acceptPick} style={buttonStyle} />
+        <Button
+          label="Pick again"
+          variant="brand"
+          icon="refresh"
+          onPress={pickActivity}
+          style={buttonStyle}
+        />
+      </Row>
+    </>
+  );
+}
+
+export function PickScreen(): ReactElement {
+  const pick = useAppState((state) => state.latestPick);
+  const activity = useAppState(selectPickedActivity);
+  const hasResult = pick !== null && activity !== undefined;
+  return (
+    <Screen
+      background="brand"
+      header={<PickHeader />}
+      footer={hasResult && <PickActions pick={pick} activity={activity} />}
+    >
+      {hasResult ? (
+        <PickAnimation key={pick.id}>
+          <PickCard activity={activity} />
+        </PickAnimation>
+      ) : (
+        <EmptyPick packId={pick?.packId ?? null} />
+      )}
+    </Screen>
+  );
+}

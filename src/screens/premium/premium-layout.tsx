@@ -1,0 +1,81 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/app-text';
+import { Column } from '@/components/box';
+import {
+  ClocheIllustration,
+  type ClocheExpression,
+} from '@/components/illustrations/cloche-illustration';
+import { CourseIllustration } from '@/components/illustrations/course-illustration';
+import { ScallopedEdge } from '@/components/scalloped-edge';
+import { Sparkles } from '@/components/sparkles';
+import { SPACING } from '@/theme/metrics';
+import { useAppTheme } from '@/theme/theme';
+import { useLayout } from '@/theme/use-layout';
+
+import { Screen } from '../shared/screen';
+import { ScreenHeader } from '../shared/screen-header';
+
+type PremiumLayoutProps = {
+  /** Shows the cloche instead of the chef's hat. */
+  expression?: ClocheExpression;
+  title: string;
+  subtitle: string;
+  footer: ReactNode;
+  children: ReactNode;
+};
+
+export function PremiumLayout({
+  expression,
+  title,
+  subtitle,
+  footer,
+  children,
+}: PremiumLayoutProps): ReactElement {
+  const { colors } = useAppTheme();
+  const { gutter, isShort } = useLayout();
+  const artworkSize = isShort ? 56 : 88;
+  return (
+    <Screen
+      headerBackground="brand"
+      header={<ScreenHeader isModal buttonBackground="brandVariant" />}
+      hero={
+        <View style={{ marginBottom: SPACING.md }}>
+          <Column
+            isCentered
+            style={{
+              backgroundColor: colors.brand,
+              paddingHorizontal: gutter,
+              paddingBottom: SPACING.sm,
+            }}
+          >
+            <Sparkles layout="sides">
+              {expression ? (
+                <ClocheIllustration width={artworkSize * 1.5} expression={expression} />
+              ) : (
+                <CourseIllustration course="special" size={artworkSize} />
+              )}
+            </Sparkles>
+            <AppText
+              role="heading"
+              variant={isShort ? 'title' : 'display'}
+              color="onBrand"
+              isCentered
+              style={{ marginTop: SPACING.xxs }}
+            >
+              {title}
+            </AppText>
+            <AppText variant="italic" color="onBrandVariant" isCentered>
+              {subtitle}
+            </AppText>
+          </Column>
+          <ScallopedEdge />
+        </View>
+      }
+      footer={footer}
+    >
+      {children}
+    </Screen>
+  );
+}

@@ -1,0 +1,52 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+
+import { AppText } from '@/components/app-text';
+import { Button } from '@/components/button';
+import { useAnnouncement } from '@/components/use-announcement';
+import { BILLING_STATUS_TEXT, openSubscriptionManagement } from '@/state/actions/premium-actions';
+import { useApp, useAppState } from '@/state/app-provider';
+import { selectRemainingPickCount } from '@/state/selectors/menu-selectors';
+import { selectIsPremium } from '@/state/selectors/profile-selectors';
+
+import { BenefitList } from './benefit-list';
+import { PremiumLayout } from './premium-layout';
+import { PremiumOffer } from './premium-offer';
+import { goBack } from '../shared/navigation';
+
+function ActiveSubscription({ isNew }: { isNew: boolean }): ReactElement {
+  const app = useApp();
+  const text = isNew ? BILLING_STATUS_TEXT.purchased : 'You’re already subscribed. Thank you.';
+  useAnnouncement(text);
+  return (
+    <PremiumLayout
+      expression="delighted"
+      title={isNew ? 'Welcome to the kitchen' : 'The kitchen is yours'}
+      subtitle="with Premium"
+      footer={
+        <>
+          <Button label="Carry on" onPress={goBack} />
+          <Button
+            label="Manage subscription"
+            variant="text"
+            onPress={() => openSubscriptionManagement(app)}
+          />
+        </>
+      }
+    >
+      <AppText variant="body" color="onSurfaceVariant" isCentered>
+        {text}
+      </AppText>
+      <BenefitList />
+    </PremiumLayout>
+  );
+}
+
+export function PremiumScreen(): ReactElement {
+  const { reason } = useLocalSearchParams<{ reason?: string }>();
+  const isPremium = useAppState(selectIsPremium);
+  const hasNoPicksLeft = useAppState(selectRemainingPickCount) === 0;
+  const [wasPremium] = useState(isPremium);
+  if (isPremium) return <ActiveSubscription isNew={!wasPremium} />;
+  return <PremiumOffer isPickLimit={reason === 'pick-limit' && hasNoPicksLeft} />;
+}
