@@ -1,15 +1,16 @@
 import { SECOND_MS } from '@/domain/local-time';
-import { getProfile, patchProfile } from '@/domain/records';
+import { patchProfile } from '@/domain/records';
 import type { Entitlement, Product, PurchaseStatus } from '@/domain/services/billing-service';
 
 import type { AppContext } from '../app-context';
 import { reportFailure } from './message-actions';
-import { saveChanges } from './run-action';
-import { selectIsOnboardingDone } from '../selectors/profile-selectors';
+import { runDatabaseTask } from './run-action';
+import { selectIsOnboardingDone, selectIsPremium } from '../selectors/profile-selectors';
 
 const STORE_QUERY_TIMEOUT_MS = 10 * SECOND_MS;
 
-export type BillingStatus = PurchaseStatus | 'restored' | 'nothing-to-restore' | 'unavailable';
+export type BillingStatus =
+  PurchaseStatus | 'restored' | 'nothing-to-restore' | 'unavailable' | 'not-saved';
 
 export const BILLING_STATUS_TEXT: Record<BillingStatus, string> = {
   purchased: 'Premium is on. Enjoy the whole kitchen.',
@@ -19,6 +20,7 @@ export const BILLING_STATUS_TEXT: Record<BillingStatus, string> = {
   refused: 'The store didn’t accept the payment, so nothing has changed.',
   'nothing-to-restore': 'There’s no subscription to restore on this store account.',
   unavailable: 'Store unavailable, try later',
+  'not-saved': 'You’re subscribed, but this phone couldn’t save that. Please restore purchases.',
 };
 
 /** Resolves to null on a rejection or a timeout. query keeps running, so a late result applies. */
@@ -29,25 +31,34 @@ function awaitStoreQuery<Result>(query: Promise<Result>): Promise<Result | null>
   });
 }
 
-/** Does nothing without a profile. The entitlement is queried again once there is one. */
+/**
+ * Does nothing without a profile, and shows no message on failure, because most calls come from a
+ * background check. The entitlement is queried again after Onboarding and on each foreground.
+ */
 export async function savePremiumStatus(app: AppContext, isPremium: boolean): Promise<void> {
-  if (isPremium)
+  if (isPremium) {
     app.store.setState((state) => ({ premiumGrantCount: state.premiumGrantCount + 1 }));
-  if (app.store.getState().loadStatus !== 'ready') return;
-  await saveChanges(app, (records, now) =>
-    getProfile(records).onboardingDone
-      ? [patchProfile(records, { isPremium, premiumCheckedAt: now.isoTimestamp })]
-      : [],
-  );
+  }
+  await runDatabaseTask(app, async ({ database, state, now }) => {
+    if (!selectIsOnboardingDone(state)) return;
+    const patch = { isPremium, premiumCheckedAt: now.isoTimestamp };
+    await database.commitChanges([patchProfile(state.records, patch)]);
+  }).catch(() => undefined);
 }
 
+/** Resolves to whether the store has confirmed a subscription. */
 async function applyEntitlement(app: AppContext, query: Promise<Entitlement>): Promise<boolean> {
   const initialGrantCount = app.store.getState().premiumGrantCount;
   const { active } = await query;
   // A slow "no subscription" must not cancel a purchase that completed after the query began.
-  const isPremium = active || app.store.getState().premiumGrantCount !== initialGrantCount;
-  await savePremiumStatus(app, isPremium);
-  return isPremium;
+  if (!active && app.store.getState().premiumGrantCount !== initialGrantCount) return true;
+  await savePremiumStatus(app, active);
+  return active;
+}
+
+/** Returns successStatus only if the confirmed subscription has been saved. */
+function getGrantStatus(app: AppContext, successStatus: BillingStatus): BillingStatus {
+  return selectIsPremium(app.store.getState()) ? successStatus : 'not-saved';
 }
 
 /** An error keeps the last known status. */
@@ -69,16 +80,17 @@ export async function purchasePremium(app: AppContext, productId: string): Promi
   const status = await app.services.billing
     .purchaseProduct(productId)
     .catch((): BillingStatus => 'unavailable');
-  if (status === 'purchased') await savePremiumStatus(app, true);
-  return status;
+  if (status !== 'purchased') return status;
+  await savePremiumStatus(app, true);
+  return getGrantStatus(app, 'purchased');
 }
 
 export async function restorePurchases(app: AppContext): Promise<BillingStatus> {
-  const isPremium = await awaitStoreQuery(
+  const isSubscribed = await awaitStoreQuery(
     applyEntitlement(app, app.services.billing.restorePurchases()),
   );
-  if (isPremium === null) return 'unavailable';
-  return isPremium ? 'restored' : 'nothing-to-restore';
+  if (isSubscribed === null) return 'unavailable';
+  return isSubscribed ? getGrantStatus(app, 'restored') : 'nothing-to-restore';
 }
 
 export async function openSubscriptionManagement(app: AppContext): Promise<void> {
