@@ -9,6 +9,7 @@ import { migrateDatabase } from './migrations';
 import { createPersister } from './persister';
 import { replaceRows } from './replace-rows';
 import {
+  assertValidChanges,
   copyInvalidRows,
   INVALID_RECORDS_TABLE,
   readRecords,
@@ -65,6 +66,7 @@ async function loadDatabase(
 
     async commitChanges(changes) {
       if (changes.length === 0) return;
+      assertValidChanges(changes);
       const rowChanges = [
         ...copyInvalidRows(store, changes, createId),
         ...changes.map(serializeChange),

@@ -7,6 +7,7 @@ import { MEMORY_TABLE_IDS, TABLE_IDS } from '@/domain/tables';
 import { createTaskQueue } from '@/domain/task-queue';
 
 import { INVALID_RECORDS_TABLE } from './rows';
+import { rollBackTransaction } from './transaction';
 
 /** Both calls run in one transaction and reject on failure. Calls must not overlap. */
 export type Persister = {
@@ -54,7 +55,10 @@ export function createPersister(store: Store, connection: SqlConnection): Persis
   async function rethrowErrors(operation: () => Promise<unknown>): Promise<void> {
     errors = [];
     await operation();
-    if (errors.length > 0) throw errors[0];
+    if (errors.length === 0) return;
+    // TinyBase ignores a failure of its own ROLLBACK, which would block every later write.
+    await rollBackTransaction(connection);
+    throw errors[0];
   }
 
   // TinyBase 10.0.1's typings omit the parameter. Remove the cast when they declare it.

@@ -43,6 +43,13 @@ export function parseRow<Id extends TableId>(
   }
 }
 
+/** Throws a ValiError for a record that would be stored but then skipped by every read. */
+export function assertValidChanges(changes: RecordChange[]): void {
+  for (const { tableId, record } of changes) {
+    if (record) v.assert(TABLES[tableId].schema, record);
+  }
+}
+
 function readTable(store: Store, tableId: MemoryTableId): Map<string, object> {
   const table = new Map<string, object>();
   for (const [rowId, row] of Object.entries(store.getTable(tableId))) {

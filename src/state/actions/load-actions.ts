@@ -17,8 +17,9 @@ async function releaseDatabase(app: AppContext): Promise<void> {
 /** Without a valid profile, an existing user would be sent to Onboarding with 0 points. */
 async function repairInvalidProfile(app: AppContext, database: Database): Promise<void> {
   const { records } = app.store.getState();
-  if (getSingleton(records.profile) || !database.hasProfileRow()) return;
+  if (getSingleton(records.profile)) return;
   const completions = await database.readAllCompletions();
+  if (!database.hasProfileRow() && completions.length === 0) return;
   const profile = rebuildProfile(
     app.services.device.createId(),
     refreshTime(app),
