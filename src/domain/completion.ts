@@ -45,8 +45,11 @@ function planUnlock(
   const packState = { packId, unlockedAt, unlockIndex, wasAlreadyAvailable: isPremium };
   const packStates = new Map(records.packStates).set(packId, packState);
   const { targetPack } = getPackAccess(packs, packStates, isPremium, null);
+  // A pack that was hidden during an earlier subscription is about to be announced as new.
+  const shouldUnhidePack = !isPremium && records.hiddenPacks.has(packId);
   return [
     putRecord('packStates', packState),
+    ...(shouldUnhidePack ? [deleteRecord('hiddenPacks', packId)] : []),
     patchProfile(records, {
       points,
       pointsAtLastUnlock: points,

@@ -3,7 +3,11 @@ import type { Unsubscribe } from '@/domain/services/unsubscribe';
 
 import { refreshDeviceState, refreshTime } from './actions/device-actions';
 import { closeDatabase, loadApp } from './actions/load-actions';
-import { reconcileReminder, reconcileTimerAlert } from './actions/notification-actions';
+import {
+  reconcileDeniedNotifications,
+  reconcileReminder,
+  reconcileTimerAlert,
+} from './actions/notification-actions';
 import { refreshEntitlement, savePremiumStatus } from './actions/premium-actions';
 import type { AppContext } from './app-context';
 import type { AppState } from './app-state';
@@ -42,6 +46,7 @@ function startClock(app: AppContext): Unsubscribe {
 function reconcileExternalState(app: AppContext): void {
   if (app.store.getState().loadStatus !== 'ready') return;
   refreshDeviceState(app);
+  void reconcileDeniedNotifications(app);
   void reconcileReminder(app);
   void reconcileTimerAlert(app);
   void refreshEntitlement(app);

@@ -24,10 +24,13 @@ const HeaderSchema = v.object({
   version: v.optional(v.unknown()),
 });
 
+/** In a re-saved file, the truncated part can hold the format field, so other keys also count. */
+const BACKUP_MARKERS = [`"${BACKUP_FORMAT}"`, '"pointsAtLastUnlock"', '"activityTitle"'];
+
 /** Whether text that is not valid JSON appears to be part of a backup. */
 function isPartialBackup(text: string): boolean {
   const expectedPrefix = `{"format":"${BACKUP_FORMAT}"`;
-  return expectedPrefix.startsWith(text) || (text.startsWith('{') && text.includes(BACKUP_FORMAT));
+  return expectedPrefix.startsWith(text) || BACKUP_MARKERS.some((marker) => text.includes(marker));
 }
 
 function hasDuplicateRow(backup: Backup): boolean {

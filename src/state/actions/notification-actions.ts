@@ -10,7 +10,9 @@ import { selectReminderTime, selectTimerAlertTimestamp } from '../selectors/noti
 const FAILURE_TEXT = 'Your phone couldn’t update that notification. Please try again.';
 
 function setPermissionDenied(app: AppContext, kind: NotificationKind): void {
-  app.store.setState((state) => ({ deniedNotifications: [...state.deniedNotifications, kind] }));
+  app.store.setState((state) => ({
+    deniedNotifications: [...new Set([...state.deniedNotifications, kind])],
+  }));
 }
 
 function saveEnabledState(
@@ -62,6 +64,15 @@ export function reconcileTimerAlert(app: AppContext): Promise<void> {
     return timestamp === null || timestamp <= refreshTime(app).timestamp
       ? notifications.cancelNotification('timer')
       : scheduleOrDisable(app, 'timer', () => notifications.scheduleTimerAlert(timestamp));
+  });
+}
+
+/** Removes the denied note once the user has granted the permission in the system settings. */
+export function reconcileDeniedNotifications(app: AppContext): Promise<void> {
+  return runNotificationTask(app, async () => {
+    if (app.store.getState().deniedNotifications.length === 0) return;
+    const hasPermission = await app.services.notifications.hasPermission();
+    if (hasPermission) app.store.setState({ deniedNotifications: [] });
   });
 }
 

@@ -13,7 +13,7 @@ import { selectHemisphere, selectIsPremium, selectPreferences } from './profile-
 /** Newest first. */
 const selectOwnActivities = createSelector([(state) => state.records.ownActivities], (table) =>
   [...table.values()]
-    .sort((first, second) => (first.createdAt > second.createdAt ? -1 : 1))
+    .sort((first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt))
     .map(toActivity),
 );
 
