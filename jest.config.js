@@ -3,23 +3,29 @@ const TRANSFORMED_PACKAGES = [
   '@react-native',
   '@shopify/flash-list',
   'expo',
+  'fast-check',
   'phosphor-react-native',
   'react-native',
   'standard-navigation',
   'tinybase',
 ];
 
-function createProject(platform) {
+/** The tests in these directories import nothing from React Native, so they run once, on Node. */
+const CORE_DIRECTORIES = [
+  'dev',
+  'src/catalogue',
+  'src/database',
+  'src/domain',
+  'src/state',
+  'test/data',
+].map((directory) => `<rootDir>/${directory}/`);
+
+function createBaseProject(platform) {
   // The caller options make Babel compile the source as Metro does, React Compiler included.
   const caller = { name: 'metro', bundler: 'metro', platform, supportsReactCompiler: true };
   return {
-    displayName: platform,
-    preset: `jest-expo/${platform}`,
-    resolver: 'react-native-reanimated/jest/resolver',
-    roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],
     testMatch: ['**/*.test.ts?(x)'],
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
-    setupFiles: ['@shopify/flash-list/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/jest-setup.ts'],
     transform: { '\\.[jt]sx?$': ['babel-jest', { caller }] },
     transformIgnorePatterns: [
@@ -30,8 +36,31 @@ function createProject(platform) {
   };
 }
 
+function createPlatformProject(platform) {
+  return {
+    ...createBaseProject(platform),
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    resolver: 'react-native-reanimated/jest/resolver',
+    roots: ['<rootDir>/src', '<rootDir>/test'],
+    testPathIgnorePatterns: CORE_DIRECTORIES,
+    // expo-font imports expo-asset without declaring it. Metro has the same fallback.
+    modulePaths: ['<rootDir>/node_modules/expo/node_modules'],
+    setupFiles: ['@shopify/flash-list/jestSetup'],
+  };
+}
+
 module.exports = {
-  projects: [createProject('ios'), createProject('android')],
+  projects: [
+    {
+      ...createBaseProject('ios'),
+      displayName: 'core',
+      roots: CORE_DIRECTORIES,
+      setupFiles: ['<rootDir>/test/property-setup.ts'],
+    },
+    createPlatformProject('ios'),
+    createPlatformProject('android'),
+  ],
   // The first route test of a run compiles the whole app.
   testTimeout: 180_000,
 };

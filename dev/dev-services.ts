@@ -1,4 +1,3 @@
-
 import type { Services } from '@/domain/services/services';
 import { createDeviceService } from '@/platform/device-service';
 import { createFileService } from '@/platform/file-service';

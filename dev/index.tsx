@@ -5,7 +5,6 @@ import { registerRootComponent } from 'expo';
 import { getLinkingURL } from 'expo-linking';
 import type { ReactElement } from 'react';
 
-
 import { createDevServices } from './dev-services';
 import { findLaunchScenario } from './scenarios/launch-scenario';
 

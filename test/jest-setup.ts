@@ -1,2 +1,6 @@
-// TinyBase's persister imports expo-sqlite, which requires this native module at import time.
-globalThis.expo.modules.ExpoSQLite = {};
+import { deleteTestDatabases } from './support/test-sqlite';
+
+// TinyBase's persister imports this native package, but calls it only for auto-load.
+jest.mock('expo-sqlite', () => ({}));
+
+afterAll(deleteTestDatabases);

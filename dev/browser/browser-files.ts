@@ -1,7 +1,6 @@
 import type { FileService, PickedFile } from '@/domain/services/file-service';
 import { openDatabaseAsync } from 'expo-sqlite';
 
-
 function downloadBlob(fileName: string, blob: Blob): void {
   const link = document.createElement('a');
   link.href = URL.createObjectURL(blob);

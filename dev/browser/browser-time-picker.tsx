@@ -2,7 +2,6 @@ import type { TimePickerProps } from '@/domain/services/time-picker';
 import type { ReactElement } from 'react';
 import { useColorScheme } from 'react-native';
 
-
 export function BrowserTimePicker({
   timeOfDay,
   accentColor,

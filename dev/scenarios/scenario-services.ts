@@ -1,4 +1,3 @@
-
 import { migrateDatabase } from '@/database/migrations';
 import { replaceRows } from '@/database/replace-rows';
 import type { SqlConnection, SqliteService } from '@/domain/services/sqlite-service';

@@ -1,4 +1,3 @@
-
 import type { Activity } from '@/domain/activity';
 import { createCompletion } from '@/domain/completion';
 import { MINUTE_MS, toLocalTime } from '@/domain/local-time';

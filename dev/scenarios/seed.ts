@@ -1,4 +1,3 @@
-
 import { loadCatalogue } from '@/catalogue/load-catalogue';
 import type { Activity } from '@/domain/activity';
 import type { Pack } from '@/domain/catalogue';
