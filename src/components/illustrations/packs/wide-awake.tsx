@@ -1,33 +1,33 @@
 import type { ReactElement } from 'react';
-import { Circle, Path } from 'react-native-svg';
+import { Ellipse, Path } from 'react-native-svg';
 
-import { BROWN, GOLD, ORANGE, RED, TEAL, WHITE } from '@/components/illustrations/palette';
+import { BROWN, GOLD, GREEN, INDIGO, ORANGE, WHITE } from '@/components/illustrations/palette';
 import { Stroke } from '@/components/illustrations/stroke';
 
-/** A ringing alarm clock with wide eyes. */
+/** A wide-eyed owl on a branch, under two stars. */
 export function WideAwakeShapes(): ReactElement {
   return (
     <>
-      <Stroke
-        d="M31 78l-5 8M65 78l5 8M34 31l-6-9M62 31l6-9M48 26v-9M44 16h8"
-        color={BROWN.base}
-        width={5}
+      <Stroke d="M9 84h76" color={BROWN.base} width={6} />
+      <Path d="M78 82c-1-9 4-14 13-14c1 9-4 14-13 14z" fill={GREEN.light} />
+      <Path
+        d="M23 13q0-3 3-2l11 6q11-3 22 0l11-6q3-1 3 2v42c0 17-10 27-25 27S23 72 23 55z"
+        fill={INDIGO.light}
       />
       <Path
-        d="M16 33C8 20 26 7 37 18q1 2-1 3L20 33q-2 2-4 0zM80 33c8-13-10-26-21-15q-1 2 1 3l16 12q2 2 4 0z"
-        fill={RED.base}
+        d="M24 44c-11 10-8 25 2 31c7-8 7-22-2-31zM72 44c11 10 8 25-2 31c-7-8-7-22 2-31z"
+        fill={INDIGO.shade}
       />
-      <Circle cx={48} cy={54} r={30} fill={TEAL.base} />
-      <Circle cx={48} cy={54} r={23.5} fill={WHITE} />
-      <Stroke d="M48 34v2M48 72v2M28 54h2M66 54h2" color={GOLD.shade} width={2.5} />
-      <Stroke d="M39.5 48v2M56.5 48v2" color={BROWN.dark} width={8} />
-      <Stroke d="M38.5 47h.01M55.5 47h.01" color={WHITE} width={3} />
-      <Stroke d="M33 59h2M61 59h2" color={RED.highlight} width={4.5} />
-      <Path d="M42 57h12q1 9-6 9t-6-9z" fill={RED.dark} />
-      <Stroke
-        d="M7 23q1-9 9-14M89 23q-1-9-9-14M10 48q-2 6 0 12M86 48q2 6 0 12"
-        color={ORANGE.base}
-        width={3}
+      <Ellipse cx={48} cy={66} rx={14} ry={13} fill={INDIGO.highlight} />
+      <Stroke d="M40 62q3 4 6 0M50 62q3 4 6 0M45 69q3 4 6 0" color={INDIGO.base} width={2} />
+      <Stroke d="M37.5 35h.01M58.5 35h.01" color={WHITE} width={23} />
+      <Stroke d="M38.5 35h.01M57.5 35h.01" color={BROWN.dark} width={12} />
+      <Stroke d="M36.5 33h.01M55.5 33h.01" color={WHITE} width={4} />
+      <Path d="M43.5 44q4.5-4 9 0L48 52z" fill={ORANGE.base} />
+      <Stroke d="M38 81v4M42 81v4M54 81v4M58 81v4" color={GOLD.base} width={3.5} />
+      <Path
+        d="M85 18q1 7 8 8q-7 1-8 8q-1-7-8-8q7-1 8-8zM11 28q1 5 6 6q-5 1-6 6q-1-5-6-6q5-1 6-6z"
+        fill={GOLD.shade}
       />
     </>
   );
