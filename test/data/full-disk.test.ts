@@ -1,9 +1,11 @@
-import { sumPoints } from '@/domain/completion';
+import type { Activity } from '@/domain/activity';
+import { putRecord } from '@/domain/tables';
+import { hideActivity } from '@/state/actions/activity-actions';
 import { completeActivity } from '@/state/actions/completion-actions';
 import { setCurrentActivity } from '@/state/actions/current-activity-actions';
-import { selectPoints } from '@/state/selectors/profile-selectors';
 
-import { launchApp, type TestApp } from '../support/launch-app';
+import { buildActivities, NOW } from '../support/factories';
+import { flushPromises, launchApp, type TestApp } from '../support/launch-app';
 import {
   createBackupText,
   expectMemoryToEqualDisk,
@@ -11,43 +13,66 @@ import {
   restoreBackupText,
 } from '../support/stored-data';
 
-const ACTIVITY_ID = 'core-amuse-01';
+type RunAction = (app: TestApp, activity: Activity) => Promise<unknown>;
 
-/** Each completion writes one row before its insert and deletes one after it. */
-async function completeUntilFailure(app: TestApp) {
-  for (let count = 0; count < 100; count += 1) {
-    await setCurrentActivity(app, ACTIVITY_ID);
-    if (!(await completeActivity(app, app.getActivity(ACTIVITY_ID)))) return;
-  }
-  throw new Error('100 completions did not fill the disk');
-}
-
-async function launchWithFullDisk() {
+/** Each activity is made current first, so that the action writes more than one row. */
+async function repeatUntilDiskIsFull(runAction: RunAction) {
   const app = await launchApp();
   app.services.sqlite.setDiskFull(true);
-  await completeUntilFailure(app);
-  return app;
+  for (const activity of app.getState().catalogue.activities) {
+    await setCurrentActivity(app, activity.id);
+    const previousRows = readStoredRows(app);
+    if (!(await runAction(app, activity))) return { app, activity, previousRows };
+  }
+  throw new Error('runAction did not fill the disk');
 }
 
-test('the completion that fills the disk is not half written', async () => {
-  const app = await launchWithFullDisk();
+describe.each<[string, RunAction]>([
+  ['completeActivity', completeActivity],
+  ['hideActivity', (app, { id }) => hideActivity(app, id)],
+])('when %s fills the disk', (_name, runAction) => {
+  test('the action is not half written', async () => {
+    const { app, previousRows } = await repeatUntilDiskIsFull(runAction);
 
-  expectMemoryToEqualDisk(app);
-  expect(sumPoints(await app.database!.readAllCompletions())).toBe(app.selectState(selectPoints));
+    expect(readStoredRows(app)).toEqual(previousRows);
+    expectMemoryToEqualDisk(app);
+  });
+
+  test('the action works again once there is space', async () => {
+    const { app, activity } = await repeatUntilDiskIsFull(runAction);
+
+    app.services.sqlite.setDiskFull(false);
+
+    expect(await runAction(app, activity)).toBeTruthy();
+  });
 });
 
-test('a completion works again once there is space', async () => {
-  const app = await launchWithFullDisk();
+test('no statement is committed after SQLite has rolled the transaction back itself', async () => {
+  const app = await launchApp();
+  const initialRows = readStoredRows(app);
+  const largeRows = buildActivities(20).map((activity) =>
+    putRecord('ownActivities', {
+      ...activity,
+      instructions: 'a'.repeat(500),
+      createdAt: NOW.isoTimestamp,
+    }),
+  );
+  const smallRow = putRecord('recentPicks', { activityIds: [] });
+  app.services.sqlite.setDiskFull(true);
 
-  app.services.sqlite.setDiskFull(false);
+  await expect(app.database!.commitChanges([...largeRows, smallRow])).rejects.toThrow(
+    'disk is full',
+  );
+  await flushPromises();
 
-  expect(await completeActivity(app, app.getActivity(ACTIVITY_ID))).not.toBeNull();
+  expect(readStoredRows(app)).toEqual(initialRows);
 });
 
 test('a backup that does not fit leaves the existing data', async () => {
   const backupText = await createBackupText(await launchApp({ completionCount: 600 }));
-  const app = await launchWithFullDisk();
+  const app = await launchApp({ completionCount: 8 });
   const initialRows = readStoredRows(app);
+  app.services.sqlite.setDiskFull(true);
 
   expect(await restoreBackupText(app, backupText)).toBe(false);
   expect(readStoredRows(app)).toEqual(initialRows);
