@@ -11,9 +11,9 @@ import { findLaunchScenario } from './launch-scenario';
 import { SCENARIOS } from './scenarios';
 import { launchApp } from '../../test/support/launch-app';
 
-const UNREADABLE_NAMES = ['load-error', 'history-error', 'newer-format'];
+const DATABASE_FAULT_OPTIONS = ['failingSql', 'pendingSql', 'formatVersion'];
 const readableScenarios = Object.entries(SCENARIOS).filter(
-  ([name]) => !UNREADABLE_NAMES.includes(name),
+  ([, scenario]) => !DATABASE_FAULT_OPTIONS.some((option) => option in scenario),
 );
 
 describe('findLaunchScenario', () => {
