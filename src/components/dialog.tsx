@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import {
   createContext,
   use,
@@ -57,6 +58,12 @@ export function Dialog({ title, text, onDismiss, children }: DialogProps): React
     setDialogCount((count) => count + 1);
     return () => setDialogCount((count) => count - 1);
   }, [setDialogCount]);
+
+  // A notification or a link can change the screen beneath the dialog.
+  const isScreenFocused = useIsFocused();
+  useEffect(() => {
+    if (!isScreenFocused) onDismiss?.();
+  }, [isScreenFocused, onDismiss]);
 
   return (
     <Portal>

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { FLOATING_SHADOW, MIN_TOUCH_SIZE, RADII, SPACING } from '@/theme/metrics';
@@ -8,23 +8,11 @@ import { AppText } from './app-text';
 import { flex } from './box';
 import { Button } from './button';
 import { Reveal } from './reveal';
-import { useAnnouncement } from './use-announcement';
-
-const MESSAGE_TIMEOUT_MS = 5000;
-const UNDO_TIMEOUT_MS = 10_000;
 
 type MessageBarProps = { text: string; onUndo?(): unknown; onDismiss(): void };
 
 export function MessageBar({ text, onUndo, onDismiss }: MessageBarProps): ReactElement {
   const { colors } = useAppTheme();
-  useAnnouncement(text);
-
-  const timeoutMs = onUndo ? UNDO_TIMEOUT_MS : MESSAGE_TIMEOUT_MS;
-  const dismissMessage = useEffectEvent(onDismiss);
-  useEffect(() => {
-    const timeoutId = setTimeout(() => dismissMessage(), timeoutMs);
-    return () => clearTimeout(timeoutId);
-  }, [timeoutMs]);
 
   function undoAction(): unknown {
     onDismiss();

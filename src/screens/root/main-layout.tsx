@@ -1,11 +1,11 @@
-import { router, Stack } from 'expo-router';
+import { Stack } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { useApp } from '@/state/app-provider';
 import { selectCurrentActivity } from '@/state/selectors/activity-selectors';
 
-import { openMenu } from '../shared/navigation';
+import { dismissToRoute } from '../shared/navigation';
 
 const MODAL_ROUTES = ['activity-form', 'premium', 'timer'];
 const FADING_ROUTES = ['(tabs)', 'pick', 'filters', 'search', 'completion', 'unlocked/[id]'];
@@ -16,8 +16,7 @@ function useNotificationNavigation(): void {
     () =>
       app.services.notifications.addTapListener((kind) => {
         const hasTimer = Boolean(selectCurrentActivity(app.store.getState())?.timer);
-        if (kind === 'timer' && hasTimer) router.navigate('/timer');
-        else openMenu();
+        dismissToRoute(kind === 'timer' && hasTimer ? '/timer' : '/');
       }),
     [app],
   );

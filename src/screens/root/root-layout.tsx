@@ -6,6 +6,7 @@ import { UiProvider } from '@/components/ui-provider';
 import { useAppState } from '@/state/app-provider';
 import { FONT_ASSETS } from '@/theme/typography';
 
+import { MessageLifecycle } from './message-lifecycle';
 import { RootStack } from './root-stack';
 import { LoadErrorScreen } from '../errors/load-error-screen';
 
@@ -21,5 +22,10 @@ export function RootLayout(): ReactElement | null {
   }, [isReady]);
 
   if (!isReady) return null;
-  return <UiProvider>{loadStatus === 'ready' ? <RootStack /> : <LoadErrorScreen />}</UiProvider>;
+  return (
+    <UiProvider>
+      {loadStatus === 'ready' ? <RootStack /> : <LoadErrorScreen />}
+      <MessageLifecycle />
+    </UiProvider>
+  );
 }

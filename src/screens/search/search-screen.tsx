@@ -10,6 +10,7 @@ import { CardSegment } from '@/components/card';
 import { EmptyState } from '@/components/empty-state';
 import { IconButton } from '@/components/icon-button';
 import { Input } from '@/components/text-field';
+import { useAnnouncement } from '@/components/use-announcement';
 import type { Activity } from '@/domain/activity';
 import { searchActivities } from '@/domain/search';
 import { formatCount, normalizeText } from '@/domain/text';
@@ -52,6 +53,8 @@ function SearchResults({ query }: { query: string }): ReactElement {
   const bottomInset = useSafeAreaInsets().bottom;
   const list = useRef<FlashListRef<Activity>>(null);
   const results = query === '' ? [] : searchActivities(searchIndex, query);
+  const countText = formatCount(results.length, 'match', 'matches');
+  useAnnouncement(query === '' ? null : countText);
 
   useEffect(() => {
     list.current?.scrollToTop({ animated: false });
@@ -69,13 +72,8 @@ function SearchResults({ query }: { query: string }): ReactElement {
       )}
       ListHeaderComponent={
         results.length > 0 ? (
-          <AppText
-            aria-live="polite"
-            variant="italicSmall"
-            color="onSurfaceVariant"
-            style={{ padding: SPACING.xs }}
-          >
-            {formatCount(results.length, 'match', 'matches')}
+          <AppText variant="italicSmall" color="onSurfaceVariant" style={{ padding: SPACING.xs }}>
+            {countText}
           </AppText>
         ) : null
       }

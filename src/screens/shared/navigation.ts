@@ -2,9 +2,14 @@ import { router } from 'expo-router';
 
 import type { Course } from '@/domain/course';
 
+/** Pops to pathname if it is in the stack, or else replaces the top screen. Keeps the tabs. */
+export function dismissToRoute(pathname: string): void {
+  if (router.canDismiss()) router.dismissTo(pathname);
+  else router.navigate(pathname);
+}
+
 export function openMenu(): void {
-  if (router.canDismiss()) router.dismissTo('/');
-  else router.navigate('/');
+  dismissToRoute('/');
 }
 
 /** A screen opened from a link may have no screen behind it. */

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
@@ -16,6 +16,7 @@ import {
 } from '@/state/actions/current-activity-actions';
 import { setNotificationEnabled } from '@/state/actions/notification-actions';
 import { useApp, useAppState } from '@/state/app-provider';
+import type { AppState } from '@/state/app-state';
 import { selectActivity, selectCurrentActivity } from '@/state/selectors/activity-selectors';
 import { selectPreferences } from '@/state/selectors/profile-selectors';
 import { useLayout } from '@/theme/use-layout';
@@ -23,6 +24,7 @@ import { useLayout } from '@/theme/use-layout';
 import { TimerRing } from './timer-ring';
 import { useTimerFeedback } from './use-timer-feedback';
 import { NotFoundScreen } from '../errors/not-found-screen';
+import { openMenu } from '../shared/navigation';
 import { PermissionNotice } from '../shared/permission-notice';
 import { Screen } from '../shared/screen';
 import { ScreenHeader } from '../shared/screen-header';
@@ -121,7 +123,17 @@ function TimerContent({ activity, timer }: TimerProps): ReactElement {
   );
 }
 
+/** Done and "Not now" delete the record, whereas an expired one stays stored. */
+function selectHasActivityExpired(state: AppState): boolean {
+  return state.records.currentActivity.size > 0 && selectCurrentActivity(state) === null;
+}
+
 export function TimerScreen(): ReactElement {
+  const hasExpired = useAppState(selectHasActivityExpired);
+  useEffect(() => {
+    if (hasExpired) openMenu();
+  }, [hasExpired]);
+
   const current = useLastDefined(useAppState(selectCurrentActivity));
   const activity = useAppState((state) => selectActivity(state, current?.activityId));
   if (!activity || !current?.timer) return <NotFoundScreen />;
