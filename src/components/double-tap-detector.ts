@@ -1,4 +1,4 @@
-const DOUBLE_TAP_TIMEOUT_MS = 350;
+export const DOUBLE_TAP_TIMEOUT_MS = 350;
 const DOUBLE_TAP_RADIUS = 24;
 
 type Tap = { x: number; y: number; timestamp: number };
