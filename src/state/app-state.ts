@@ -24,8 +24,10 @@ export type AppState = {
   regionCode: string | null;
 
   selectedCourse: Course | null;
-  /** The section that the Menu scrolls to when it next has focus. */
-  menuScrollTarget: Course | null;
+  /** The courses that show every row under All. */
+  expandedCourses: Course[];
+  /** The activity that the Menu scrolls to when it next has focus. */
+  scrollTargetId: string | null;
   latestPick: PickResult | null;
   latestCompletion: CompletionResult | null;
   message: Message | null;
@@ -40,7 +42,8 @@ export type AppState = {
 /** The transient state that Erase and restore reset. */
 export const INITIAL_VIEW_STATE = {
   selectedCourse: null,
-  menuScrollTarget: null,
+  expandedCourses: [],
+  scrollTargetId: null,
   latestPick: null,
   latestCompletion: null,
   message: null,

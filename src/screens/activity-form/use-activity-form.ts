@@ -14,11 +14,9 @@ import {
 import type { OwnActivity } from '@/domain/record-schemas';
 import { normalizeText } from '@/domain/text';
 import { saveOwnActivity } from '@/state/actions/activity-actions';
-import { scrollMenuToCourse, setCourseFilter } from '@/state/actions/menu-actions';
-import type { AppContext } from '@/state/app-context';
+import { scrollMenuToActivity } from '@/state/actions/menu-actions';
 import { useApp, useAppState } from '@/state/app-provider';
 import { selectAvailableActivities } from '@/state/selectors/activity-selectors';
-import { selectMenuSections } from '@/state/selectors/menu-selectors';
 
 import { openMenu } from '../shared/navigation';
 
@@ -32,16 +30,6 @@ type ActivityFormState = {
   /** Set while navigation waits for the user to confirm discarding the draft. */
   discardRequest: { onConfirm(): void; onClose(): void } | null;
 };
-
-function showActivityOnMenu(app: AppContext, activityId: string, course: Course): void {
-  // An edited activity is not new, so All may fold it away. A selected course folds nothing.
-  const isFolded = selectMenuSections(app.store.getState()).some((section) =>
-    section.activities.slice(section.collapsedRowCount).some(({ id }) => id === activityId),
-  );
-  if (isFolded) setCourseFilter(app, course);
-  scrollMenuToCourse(app, course);
-  openMenu();
-}
 
 export function useActivityForm(
   editedActivity: OwnActivity | undefined,
@@ -79,7 +67,8 @@ export function useActivityForm(
     if (input && (await saveOwnActivity(app, activityId, input))) {
       setIsLeaving(true);
       disablePrevention();
-      showActivityOnMenu(app, activityId, input.course);
+      scrollMenuToActivity(app, activityId, input.course);
+      openMenu();
     }
     return errors;
   }

@@ -38,3 +38,12 @@ export function getMenuItems(sections: MenuSection[], options: MenuItemOptions):
 export function getMenuItemKey(item: MenuItem): string {
   return item.type === 'activity' ? item.activity.id : `${item.type}/${item.course}`;
 }
+
+export function findHeaderIndex(items: MenuItem[], course: Course): number {
+  return items.findIndex((item) => item.type === 'header' && item.course === course);
+}
+
+/** The item before activityId's row, which for a first row is the course's header. */
+export function findScrollIndex(items: MenuItem[], activityId: string): number {
+  return items.findIndex((item) => getMenuItemKey(item) === activityId) - 1;
+}

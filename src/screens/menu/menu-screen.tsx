@@ -1,9 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { Course } from '@/domain/course';
-import { useAppState } from '@/state/app-provider';
+import { setCourseExpanded } from '@/state/actions/menu-actions';
+import { useApp, useAppState } from '@/state/app-provider';
 import { selectCourseFilter, selectMenuSections } from '@/state/selectors/menu-selectors';
 import { selectIsPremium } from '@/state/selectors/profile-selectors';
 
@@ -16,10 +17,11 @@ import { useMenuScroll } from './use-menu-scroll';
 import { TabScreen, useTabContentPadding } from '../shared/tab-screen';
 
 export function MenuScreen(): ReactElement {
+  const app = useApp();
   const sections = useAppState(selectMenuSections);
   const courseFilter = useAppState(selectCourseFilter);
   const isPremium = useAppState(selectIsPremium);
-  const [expandedCourses, setExpandedCourses] = useState<Course[]>([]);
+  const expandedCourses = useAppState((state) => state.expandedCourses);
   const { paddingHorizontal, paddingBottom } = useTabContentPadding();
 
   const items = getMenuItems(sections, {
@@ -30,10 +32,8 @@ export function MenuScreen(): ReactElement {
   const { listRef, isScrolled, trackScroll, measureHero, measureFilterBar, scrollToCourse } =
     useMenuScroll(items);
 
-  function setCourseExpanded(course: Course, isExpanded: boolean): void {
-    setExpandedCourses((courses) =>
-      isExpanded ? [...courses, course] : courses.filter((other) => other !== course),
-    );
+  function toggleCourse(course: Course, isExpanded: boolean): void {
+    setCourseExpanded(app, course, isExpanded);
     if (!isExpanded) scrollToCourse(course);
   }
 
@@ -51,7 +51,7 @@ export function MenuScreen(): ReactElement {
         getItemType={(item) => item.type}
         renderItem={({ item }) => (
           <View style={{ paddingHorizontal }}>
-            <MenuItemView item={item} onExpandedChange={setCourseExpanded} />
+            <MenuItemView item={item} onExpandedChange={toggleCourse} />
           </View>
         )}
         ListHeaderComponent={

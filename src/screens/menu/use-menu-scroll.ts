@@ -8,7 +8,7 @@ import { clearMenuScrollTarget } from '@/state/actions/menu-actions';
 import { useApp, useAppState } from '@/state/app-provider';
 import { selectContextFilters, selectCourseFilter } from '@/state/selectors/menu-selectors';
 
-import type { MenuItem } from './menu-items';
+import { findHeaderIndex, findScrollIndex, type MenuItem } from './menu-items';
 import { HEADER_ROW_HEIGHT } from '../shared/screen-header';
 
 type MenuScroll = {
@@ -23,7 +23,7 @@ type MenuScroll = {
 
 export function useMenuScroll(items: MenuItem[]): MenuScroll {
   const app = useApp();
-  const scrollTarget = useAppState((state) => state.menuScrollTarget);
+  const scrollTargetId = useAppState((state) => state.scrollTargetId);
   const courseFilter = useAppState(selectCourseFilter);
   const contextFilters = useAppState(selectContextFilters);
   const [isScrolled, setIsScrolled] = useState(false);
@@ -33,14 +33,10 @@ export function useMenuScroll(items: MenuItem[]): MenuScroll {
   const compactOffset = useRef(Infinity);
   useScrollToTop(listRef);
 
-  const scrollToCourse = useCallback(
-    (course: Course): void => {
-      const index = items.findIndex((item) => item.type === 'header' && item.course === course);
-      const viewOffset = -(HEADER_ROW_HEIGHT + filterBarHeight.current);
-      if (index >= 0) void listRef.current?.scrollToIndex({ index, viewOffset, animated: false });
-    },
-    [items],
-  );
+  const scrollToIndex = useCallback((index: number): void => {
+    const viewOffset = -(HEADER_ROW_HEIGHT + filterBarHeight.current);
+    if (index >= 0) void listRef.current?.scrollToIndex({ index, viewOffset, animated: false });
+  }, []);
 
   // A new filter shows its results from the first row.
   useEffect(() => {
@@ -52,16 +48,16 @@ export function useMenuScroll(items: MenuItem[]): MenuScroll {
 
   useFocusEffect(
     useCallback(() => {
-      if (scrollTarget === null) return;
-      scrollToCourse(scrollTarget);
+      if (scrollTargetId === null) return;
+      scrollToIndex(findScrollIndex(items, scrollTargetId));
       clearMenuScrollTarget(app);
-    }, [app, scrollTarget, scrollToCourse]),
+    }, [app, items, scrollTargetId, scrollToIndex]),
   );
 
   return {
     listRef,
     isScrolled,
-    scrollToCourse,
+    scrollToCourse: (course) => scrollToIndex(findHeaderIndex(items, course)),
     trackScroll: (event) =>
       setIsScrolled(Math.ceil(event.nativeEvent.contentOffset.y) >= compactOffset.current),
     measureHero: (event) => {

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { Column, flex, Row } from '@/components/box';
@@ -113,6 +113,11 @@ function TimerContent({ activity, timer }: TimerProps): ReactElement {
       <Card>
         <SwitchRow
           title="Notify me at the end"
+          subtitle={
+            Platform.OS === 'android' && !isAlertEnabled
+              ? 'Your phone may ask to allow alarms'
+              : undefined
+          }
           icon="bell"
           tint="amber"
           isOn={isAlertEnabled}

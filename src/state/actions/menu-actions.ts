@@ -1,11 +1,15 @@
+import type { Activity } from '@/domain/activity';
 import { hasContextFilter, getContextFilters, type ContextFilters } from '@/domain/activity-filter';
-import { getPackActivities } from '@/domain/catalogue';
-import { COURSES, type Course } from '@/domain/course';
+import type { Course } from '@/domain/course';
 import { deleteRecord, putRecord } from '@/domain/tables';
 
 import type { AppContext } from '../app-context';
 import { saveChanges } from './run-action';
-import { selectContextFilters, selectCourseFilter } from '../selectors/menu-selectors';
+import {
+  selectContextFilters,
+  selectCourseFilter,
+  selectMenuSections,
+} from '../selectors/menu-selectors';
 
 export function setCourseFilter(app: AppContext, selectedCourse: Course | null): void {
   app.store.setState({ selectedCourse });
@@ -29,23 +33,37 @@ export function clearContextFilters(app: AppContext): Promise<boolean> {
   return saveChanges(app, () => [deleteRecord('pickFilters')]);
 }
 
-/** Makes the Menu show the top of course, where new activities are listed. */
-export function scrollMenuToCourse(app: AppContext, course: Course): void {
-  app.store.setState((state) => ({
-    selectedCourse: selectCourseFilter(state) === null ? null : course,
-    menuScrollTarget: course,
-  }));
+export function setCourseExpanded(app: AppContext, course: Course, isExpanded: boolean): void {
+  const otherCourses = app.store.getState().expandedCourses.filter((other) => other !== course);
+  app.store.setState({ expandedCourses: isExpanded ? [...otherCourses, course] : otherCourses });
 }
 
-/** Clears every filter, and scrolls to the first course that has an activity of packId. */
+/** Scrolls to the first row that matches predicate, and expands its course if that is needed. */
+function scrollMenuToRow(app: AppContext, predicate: (activity: Activity) => boolean): void {
+  for (const { course, activities, collapsedRowCount } of selectMenuSections(
+    app.store.getState(),
+  )) {
+    const activity = activities.find(predicate);
+    if (!activity) continue;
+    if (activities.indexOf(activity) >= collapsedRowCount) setCourseExpanded(app, course, true);
+    app.store.setState({ scrollTargetId: activity.id });
+    return;
+  }
+}
+
+/** Keeps All selected. Any other course filter changes to course. */
+export function scrollMenuToActivity(app: AppContext, activityId: string, course: Course): void {
+  if (selectCourseFilter(app.store.getState()) !== null) setCourseFilter(app, course);
+  scrollMenuToRow(app, (activity) => activity.id === activityId);
+}
+
+/** Clears every filter, and scrolls to the first activity of packId. */
 export async function scrollMenuToPack(app: AppContext, packId: string): Promise<void> {
-  const state = app.store.getState();
-  if (hasContextFilter(selectContextFilters(state))) await clearContextFilters(app);
-  const packCourses = getPackActivities(state.catalogue, packId).map((activity) => activity.course);
-  const firstCourse = COURSES.find((course) => packCourses.includes(course)) ?? null;
-  app.store.setState({ selectedCourse: null, menuScrollTarget: firstCourse });
+  if (hasContextFilter(selectContextFilters(app.store.getState()))) await clearContextFilters(app);
+  setCourseFilter(app, null);
+  scrollMenuToRow(app, (activity) => activity.packId === packId);
 }
 
 export function clearMenuScrollTarget(app: AppContext): void {
-  app.store.setState({ menuScrollTarget: null });
+  app.store.setState({ scrollTargetId: null });
 }

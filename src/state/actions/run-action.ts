@@ -6,7 +6,7 @@ import type { RecordChange } from '@/domain/tables';
 import type { AppContext } from '../app-context';
 import type { AppState } from '../app-state';
 import { refreshTime } from './device-actions';
-import { reportFailure } from './message-actions';
+import { dismissMessage, reportFailure } from './message-actions';
 
 const SAVE_FAILURE_TEXT = 'That didn’t save, so nothing has changed. Please try again.';
 
@@ -34,6 +34,9 @@ export function runWriteTask<Result>(
   app: AppContext,
   task: DatabaseTask<Result>,
 ): Promise<Result | null> {
+  // The message of an earlier attempt would contradict a retry that succeeds.
+  const { message } = app.store.getState();
+  if (message?.text === SAVE_FAILURE_TEXT) dismissMessage(app, message.id);
   return reportFailure(app, SAVE_FAILURE_TEXT, runDatabaseTask(app, task));
 }
 
