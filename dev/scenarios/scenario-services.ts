@@ -34,10 +34,14 @@ async function seedDatabase(
   }
 }
 
-function injectFault(connection: SqlConnection, failingSql: RegExp): SqlConnection {
+type SqlFaults = Pick<Scenario, 'failingSql' | 'pendingSql'>;
+
+function injectFaults(connection: SqlConnection, faults: SqlFaults): SqlConnection {
+  const { failingSql, pendingSql } = faults;
   return {
     async getAllAsync(sql, parameters) {
-      if (failingSql.test(sql)) throw new Error(`Statement matches failingSql ${failingSql}`);
+      if (failingSql?.test(sql)) throw new Error(`Statement matches failingSql ${failingSql}`);
+      if (pendingSql?.test(sql)) return new Promise(() => {});
       return connection.getAllAsync(sql, parameters);
     },
     closeAsync: () => connection.closeAsync(),
@@ -51,19 +55,18 @@ export function createScenarioSqlite(
   now: DateTime<true>,
 ): SqliteService & { seeding: Promise<void> } {
   const seeding = seedDatabase(sqlite, scenario, now);
-  let { failingSql } = scenario;
+  let faults: SqlFaults = scenario;
   return {
     ...sqlite,
     seeding,
     async openConnection() {
       await seeding;
-      const connection = await sqlite.openConnection();
-      return failingSql ? injectFault(connection, failingSql) : connection;
+      return injectFaults(await sqlite.openConnection(), faults);
     },
     async deleteDatabaseFile() {
       await sqlite.deleteDatabaseFile();
-      // The fault simulates a damaged file, so a new file does not have it.
-      failingSql = undefined;
+      // The faults simulate a damaged file, so a new file does not have them.
+      faults = {};
     },
   };
 }

@@ -1,4 +1,5 @@
 import { loadCatalogue } from '@/catalogue/load-catalogue';
+import type { Activity } from '@/domain/activity';
 import { FORMAT_VERSION } from '@/domain/format-version';
 import type { LocalTime } from '@/domain/local-time';
 import { DAILY_PICK_LIMIT } from '@/domain/pick';
@@ -16,15 +17,21 @@ export type Scenario = SeedOptions & {
   notificationPermission?: NotificationPermission;
   /** Every SQL statement that matches rejects. */
   failingSql?: RegExp;
+  /** Every SQL statement that matches never settles. */
+  pendingSql?: RegExp;
   /** Overrides the database's user_version. */
   formatVersion?: number;
 };
 
-function hideAmuseCourse(now: LocalTime): RecordChange[] {
-  return loadCatalogue()
-    .activities.filter(({ course }) => course === 'amuse')
-    .filter(({ packId }) => packId === null || packId === 'fresh-air')
-    .map(({ id }) => putRecord('hiddenActivities', { activityId: id, hiddenAt: now.isoTimestamp }));
+function hideActivities(
+  predicate: (activity: Activity) => boolean,
+): (now: LocalTime) => RecordChange[] {
+  return (now) =>
+    loadCatalogue()
+      .activities.filter(predicate)
+      .map(({ id }) =>
+        putRecord('hiddenActivities', { activityId: id, hiddenAt: now.isoTimestamp }),
+      );
 }
 
 export const SCENARIOS = {
@@ -33,6 +40,8 @@ export const SCENARIOS = {
   'pick-limit': { completionCount: 3, usedPickCount: DAILY_PICK_LIMIT },
   'free-limit': { completionCount: 26 },
   premium: { completionCount: 16, isPremium: true },
+  'premium-near-unlock': { completionCount: 4, isPremium: true },
+  'all-packs': { earnedPackCount: 22, isPremium: true },
   lapsed: { completionCount: 54, earnedPackCount: 5 },
   'long-history': { completionCount: 2000 },
   'long-text': {
@@ -44,7 +53,17 @@ export const SCENARIOS = {
     completionCount: 8,
     hiddenPackIds: ['fresh-air'],
     preferences: { excludedRequirements: ['noise'] },
-    createExtraRecords: hideAmuseCourse,
+    createExtraRecords: hideActivities(
+      ({ course, packId }) => course === 'amuse' && (packId === null || packId === 'fresh-air'),
+    ),
+  },
+  // No dessert has a high energy level, and the earned pack has no visible activity.
+  'no-matches': {
+    completionCount: 8,
+    createExtraRecords: hideActivities(
+      ({ course, energyLevel, packId }) =>
+        packId === 'fresh-air' || (course === 'dessert' && energyLevel === 'high'),
+    ),
   },
   'store-offline': { storeConnection: 'offline' },
   'store-slow': { storeConnection: 'unresponsive' },
@@ -56,5 +75,6 @@ export const SCENARIOS = {
   'load-error': { completionCount: 8, failingSql: /^SELECT/ },
   'save-error': { completionCount: 8, failingSql: /^(INSERT|DELETE)/ },
   'history-error': { completionCount: 8, failingSql: /^SELECT.* FROM completions/s },
+  'storage-slow': { completionCount: 8, pendingSql: /^(SELECT|DELETE).* FROM "?completions/s },
   'newer-format': { formatVersion: FORMAT_VERSION + 1 },
 } satisfies Record<string, Scenario>;
