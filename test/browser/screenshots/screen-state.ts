@@ -4,7 +4,7 @@ import { test, type Page } from '@playwright/test';
 
 import type { SCENARIOS } from '../../../dev/scenarios/scenarios';
 import { PROJECT_DIRECTORY } from '../../../scripts/expo-export';
-import { tapControls } from '../support/interactions';
+import { getControl, tapControls } from '../support/interactions';
 
 /** A string or a pattern is the accessibility label of a control to tap. */
 export type Step = string | RegExp | ((page: Page) => Promise<unknown>);
@@ -29,7 +29,7 @@ async function runStep(page: Page, step: Step) {
 export async function openState(page: Page, state: ScreenState) {
   const { scenario = 'regular', route = '/', steps = [] } = state;
   await page.goto(scenario ? `${route}?scenario=${scenario}` : route);
-  await page.getByRole('button').first().waitFor();
+  await getControl(page, /./).waitFor();
   for (const step of steps) await runStep(page, step);
 }
 

@@ -1,7 +1,7 @@
 import { MAX_TITLE_LENGTH } from '@/domain/activity';
 
 import type { ScreenStates } from '../screen-state';
-import { fillField, scrollDown } from '../steps';
+import { fillField, scrollDown, scrollToEnd } from '../steps';
 
 /** Sets filters that no activity of the 'no-matches' scenario satisfies. */
 export const NO_MATCH_STEPS = ['What suits right now?', 'Desserts', 'Restless', 'Out and about'];
@@ -16,7 +16,7 @@ export const MENU_STATES = {
   'new-user': { scenario: null, steps: ['Skip'], text: 'What sounds good?' },
   regular: { text: 'What sounds good?', hasEnd: true },
   scrolled: { steps: [scrollDown(700)], text: '5 to 10 minutes' },
-  expanded: { steps: [/^Show \d+ more/, scrollDown(600)], text: 'Show fewer' },
+  expanded: { steps: [scrollToEnd, /^Show \d+ more in Desserts/, scrollToEnd], text: 'Show fewer' },
   course: { steps: ['Mains'], text: '20 to 30 minutes', hasEnd: true },
   filtered: {
     steps: ['What suits right now?', 'Running on empty', 'Out and about', 'Back'],
