@@ -44,8 +44,6 @@ function createPlatformProject(platform) {
     resolver: 'react-native-reanimated/jest/resolver',
     roots: ['<rootDir>/src', '<rootDir>/test'],
     testPathIgnorePatterns: CORE_DIRECTORIES,
-    // expo-font imports expo-asset without declaring it. Metro has the same fallback.
-    modulePaths: ['<rootDir>/node_modules/expo/node_modules'],
     setupFiles: ['@shopify/flash-list/jestSetup'],
   };
 }
