@@ -29,6 +29,8 @@ test('scrolls the Menu to the new row after Save', async ({ page }) => {
 });
 
 test('scrolls the Menu to the new activities after "See on menu"', async ({ page }) => {
+  // On a taller screen, the first new row is in the viewport without scrolling.
+  await page.setViewportSize({ width: 320, height: 568 });
   await page.goto('/?scenario=near-unlock');
   await tapControls(page, 'Lift the cloche', 'Do this', 'Done', 'See what you’ve earned');
 

@@ -5,7 +5,7 @@ import { COMPLETION_STATES } from './states/history-states';
 import { PACK_STATES } from './states/pack-states';
 import { PICK_STATES } from './states/pick-states';
 import { TIMER_STATES } from './states/timer-states';
-import { pauseClock } from './steps';
+import { finishAnimations, pauseClock } from './steps';
 import { test } from '../support/fixtures';
 
 const FRAME_INTERVAL_MS = 64;
@@ -22,7 +22,10 @@ const ANIMATED_STATES = {
 for (const [name, state] of Object.entries(ANIMATED_STATES)) {
   test(name, async ({ page }) => {
     const steps: Step[] = state.steps;
-    await openState(page, { ...state, steps: steps.toSpliced(-1, 0, pauseClock) });
+    await openState(page, {
+      ...state,
+      steps: steps.toSpliced(-1, 0, pauseClock, finishAnimations),
+    });
 
     for (let frameIndex = 0; frameIndex < FRAME_COUNT; frameIndex += 1) {
       const elapsedMs = String(frameIndex * FRAME_INTERVAL_MS).padStart(3, '0');

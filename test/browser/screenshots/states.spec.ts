@@ -11,7 +11,7 @@ import { FILTER_STATES, PICK_STATES } from './states/pick-states';
 import { PREMIUM_STATES } from './states/premium-states';
 import { SETTINGS_STATES } from './states/settings-states';
 import { TIMER_STATES } from './states/timer-states';
-import { pauseClock, scrollToEnd } from './steps';
+import { finishAnimations, pauseClock, scrollToEnd } from './steps';
 import { test } from '../support/fixtures';
 
 const STATES_BY_AREA = {
@@ -32,11 +32,10 @@ const STATES_BY_AREA = {
   error: ERROR_STATES,
 };
 
-const MAX_ANIMATION_DURATION_MS = 1200;
 const THEME_CHANGE_DURATION_MS = 250;
 
 async function captureColorSchemes(page: Page, name: string) {
-  await page.clock.runFor(MAX_ANIMATION_DURATION_MS);
+  await finishAnimations(page);
   for (const colorScheme of ['light', 'dark'] as const) {
     await page.emulateMedia({ colorScheme });
     await page.waitForTimeout(THEME_CHANGE_DURATION_MS);

@@ -5,6 +5,7 @@ import { START_TIMESTAMP } from '../support/fixtures';
 import { getControl, scrollContent } from '../support/interactions';
 
 const MAX_SCROLL_COUNT = 6;
+const MAX_ANIMATION_DURATION_MS = 1200;
 
 export function fillField(label: string, text: string): Step {
   return (page) => getControl(page, label).fill(text);
@@ -26,6 +27,10 @@ export async function scrollToEnd(page: Page) {
 
 export function setElapsedSeconds(seconds: number): Step {
   return (page) => page.clock.setFixedTime(START_TIMESTAMP + seconds * 1000);
+}
+
+export function finishAnimations(page: Page) {
+  return page.clock.runFor(MAX_ANIMATION_DURATION_MS);
 }
 
 /** Timeouts and animation frames then fire only during page.clock.runFor. */

@@ -1,8 +1,9 @@
-import type { FileChooser, Locator, Page } from '@playwright/test';
+import { expect, type FileChooser, type Locator, type Page } from '@playwright/test';
 
 /** Exceeds the interval in which the app ignores a second tap at the same position. */
 export const TAP_INTERVAL_MS = 400;
 
+const TAP_ATTEMPT_TIMEOUT_MS = 8000;
 const SWIPE_STEP_COUNT = 10;
 
 /** Finds a control of any role by its accessibility label, except on a covered screen. */
@@ -15,7 +16,10 @@ export function getControl(page: Page, label: string | RegExp) {
 
 export async function tapControls(page: Page, ...labels: (string | RegExp)[]) {
   for (const label of labels) {
-    await getControl(page, label).tap();
+    // One attempt keeps waiting for its first match, even after another screen has covered it.
+    await expect(() => getControl(page, label).tap({ timeout: TAP_ATTEMPT_TIMEOUT_MS })).toPass({
+      timeout: 4 * TAP_ATTEMPT_TIMEOUT_MS,
+    });
     await page.waitForTimeout(TAP_INTERVAL_MS);
   }
 }
