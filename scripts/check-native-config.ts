@@ -68,8 +68,10 @@ async function checkAndroidProject(outputDirectory: string): Promise<void> {
   const libraryManifests = await Promise.all(libraryManifestPaths.map(readAndroidManifestAsync));
   assert.deepEqual(mergePermissions([appManifest, ...libraryManifests]), EXPECTED_PERMISSIONS);
 
-  const allowBackup = getMainApplicationOrThrow(appManifest).$['android:allowBackup'];
-  assert.equal(allowBackup, 'false', `android:allowBackup is "${allowBackup}", expected "false".`);
+  for (const name of ['android:allowBackup', 'android:supportsRtl'] as const) {
+    const value = getMainApplicationOrThrow(appManifest).$[name];
+    assert.equal(value, 'false', `${name} is "${value}", expected "false".`);
+  }
 }
 
 function readPlistKeys(pathPattern: string): string[] {

@@ -1,9 +1,10 @@
-import type { NotificationKind, NotificationService } from '@/domain/services/notification-service';
+import type {
+  NotificationKind,
+  NotificationPermission,
+  NotificationService,
+} from '@/domain/services/notification-service';
 
 import { createEventEmitter } from './event-emitter';
-
-/** A request changes 'undetermined' to 'granted'. */
-export type NotificationPermission = 'undetermined' | 'granted' | 'denied';
 
 /** reminder is "HH:mm". timer is in milliseconds since the Unix epoch. */
 type Schedule = { reminder: string | null; timer: number | null };
@@ -26,7 +27,7 @@ export function createFakeNotifications(
   let permission = initialPermission;
 
   return {
-    hasPermission: async () => permission === 'granted',
+    getPermission: async () => permission,
     async requestPermission() {
       requestCounts.notifications += 1;
       if (permission === 'undetermined') permission = 'granted';

@@ -3,12 +3,12 @@ import type { Activity } from '@/domain/activity';
 import { FORMAT_VERSION } from '@/domain/format-version';
 import type { LocalTime } from '@/domain/local-time';
 import { DAILY_PICK_LIMIT } from '@/domain/pick';
+import type { NotificationPermission } from '@/domain/services/notification-service';
 import { putRecord, type RecordChange } from '@/domain/tables';
 
 import { LONG_TEXT_ACTIVITIES } from './long-text-activities';
 import type { SeedOptions } from './seed';
 import type { FakePurchaseStatus, StoreConnection } from '../fakes/fake-billing';
-import type { NotificationPermission } from '../fakes/fake-notifications';
 
 /** The stored data and the behaviour of the services at launch. */
 export type Scenario = SeedOptions & {

@@ -30,8 +30,8 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactElement {
   const { colors, tints } = useAppTheme();
-  const { isShort } = useLayout();
-  const size = isSmall || isShort ? 128 : 220;
+  const { isCompact } = useLayout();
+  const size = isSmall || isCompact ? 128 : 220;
   return (
     <Column gap="lg" isCentered style={styles.container}>
       <Circle size={size} color={isOnBrand ? colors.brandVariant : tints.teal.container}>

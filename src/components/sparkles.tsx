@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { VIVID_COLORS } from '@/theme/tints';
 
@@ -34,16 +34,23 @@ export function Sparkles({ layout, children }: SparklesProps): ReactElement {
   return (
     <View>
       {children}
-      {LAYOUTS[layout].map(({ x, y, size, color }, index) => (
-        <Reveal
-          key={index}
-          effect="pop"
-          delayMs={200 + index * 60}
-          style={{ position: 'absolute', left: `${x}%`, top: `${y}%`, margin: -size / 2 }}
-        >
-          <Sparkle size={size} color={VIVID_COLORS[color]} />
-        </Reveal>
-      ))}
+      {/* Yoga resolves percentage offsets correctly only in a parent of definite size. */}
+      <View style={styles.overlay}>
+        {LAYOUTS[layout].map(({ x, y, size, color }, index) => (
+          <Reveal
+            key={index}
+            effect="pop"
+            delayMs={200 + index * 60}
+            style={{ position: 'absolute', left: `${x}%`, top: `${y}%`, margin: -size / 2 }}
+          >
+            <Sparkle size={size} color={VIVID_COLORS[color]} />
+          </Reveal>
+        ))}
+      </View>
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  overlay: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+});

@@ -1,11 +1,5 @@
 import { createContext, use, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import type {
-  AccessibilityProps,
-  GestureResponderEvent,
-  StyleProp,
-  ViewProps,
-  ViewStyle,
-} from 'react-native';
+import type { AccessibilityProps, GestureResponderEvent, StyleProp, ViewStyle } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
 import { useAppTheme } from '@/theme/theme';
@@ -29,7 +23,6 @@ export function DoubleTapGuard({ children }: { children: ReactNode }): ReactElem
 type TouchableProps = AccessibilityProps & {
   'aria-label': string;
   onPress: PressHandler;
-  onLayout?: ViewProps['onLayout'];
   disabled?: boolean;
   hitSlop?: number;
   style?: StyleProp<ViewStyle>;
@@ -39,7 +32,7 @@ type TouchableProps = AccessibilityProps & {
 /** The base of every control. It shows the press, and treats a double tap as one tap. */
 export function Touchable({ onPress, children, ...props }: TouchableProps): ReactElement {
   const { colors } = useAppTheme();
-  const isDoubleTap = use(DetectorContext);
+  const detectDoubleTap = use(DetectorContext);
   const isPending = useRef(false);
 
   function runPressHandler({ nativeEvent }: GestureResponderEvent): void {
@@ -49,7 +42,7 @@ export function Touchable({ onPress, children, ...props }: TouchableProps): Reac
       y: nativeEvent.pageY ?? 0,
       timestamp: performance.now(),
     };
-    if (isPending.current || isDoubleTap(tap)) return;
+    if (isPending.current || detectDoubleTap(tap)) return;
     const result = onPress();
     isPending.current = true;
     void Promise.resolve(result).finally(() => {

@@ -53,6 +53,7 @@ export function createDeviceService(): DeviceService {
     getAppVersion: () => Constants.expoConfig?.version ?? '',
     getRandomNumber: () => Math.random(),
     createId: () => randomUUID(),
+    logError: (error) => console.warn(error),
     playHaptic,
     acquireWakeLock,
     addForegroundListener,

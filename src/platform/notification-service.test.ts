@@ -42,13 +42,13 @@ afterEach(() => {
 
 describe('permissions', () => {
   test('reports a granted permission', async () => {
-    expect(await createNotificationService().hasPermission()).toBe(true);
+    expect(await createNotificationService().getPermission()).toBe('granted');
   });
 
   test('reports no permission when status is denied although granted is true', async () => {
     mockPermission({ status: 'denied', granted: true });
 
-    expect(await createNotificationService().hasPermission()).toBe(false);
+    expect(await createNotificationService().getPermission()).toBe('denied');
   });
 
   test('reports a refusal when the system cannot ask again', async () => {

@@ -6,7 +6,6 @@ import {
   getPermissionsAsync,
   type NotificationBehavior,
   type NotificationContentInput,
-  type NotificationPermissionsStatus,
   requestExactAlarmPermissionsAsync,
   requestPermissionsAsync,
   SchedulableTriggerInputTypes,
@@ -57,18 +56,14 @@ async function createAndroidChannels(): Promise<void> {
   });
 }
 
-function isPermissionGranted(response: NotificationPermissionsStatus): boolean {
-  // On Android 13 and later, response.granted can be true while notifications are disabled.
-  return response.status === 'granted';
-}
-
 async function requestPermission(): Promise<boolean> {
   // Android 13 and later show the permission prompt only once a channel exists.
   await createAndroidChannels();
   const response = await requestPermissionsAsync({
     ios: { allowAlert: true, allowSound: true, allowBadge: false },
   });
-  return isPermissionGranted(response);
+  // On Android 13 and later, response.granted can be true while notifications are disabled.
+  return response.status === 'granted';
 }
 
 async function scheduleNotification(
@@ -97,7 +92,8 @@ function scheduleTimerAlert(timestamp: number): Promise<void> {
   // iOS truncates the date to whole seconds, which would deliver the alert before timestamp.
   const date = Math.ceil(timestamp / 1000) * 1000;
   const type = SchedulableTriggerInputTypes.DATE;
-  return scheduleNotification('timer', { type, date });
+  // Some Android builds defer the default delivery by minutes.
+  return scheduleNotification('timer', { type, date, delivery: 'alarmClock' });
 }
 
 export function createNotificationService(): NotificationService {
@@ -105,7 +101,7 @@ export function createNotificationService(): NotificationService {
   setNotificationHandler({ handleNotification: async () => FOREGROUND_BEHAVIOR });
 
   return {
-    hasPermission: async () => isPermissionGranted(await getPermissionsAsync()),
+    getPermission: async () => (await getPermissionsAsync()).status,
     requestPermission,
     requestExactAlarmPermission: async () => {
       // The result is unused: after a refusal, the library schedules an inexact alarm.

@@ -38,18 +38,17 @@ function InlineTimePicker({ timeOfDay, accentColor, onChange }: TimePickerProps)
 function DialogTimePicker({
   timeOfDay,
   is24HourClock,
-  accentColor,
   onChange,
   onClose,
 }: TimePickerProps): ReactElement {
-  // The Android dialog ignores timeZoneName and uses the operating system's zone.
+  // The Android dialog ignores timeZoneName and uses the operating system's zone. It would
+  // paint accentColor behind text of its own colour, so that prop is omitted.
   return (
     <DateTimePicker
       mode="time"
       presentation="dialog"
       value={convertToInstant(timeOfDay, readDeviceTimeZone())}
       is24Hour={is24HourClock}
-      accentColor={accentColor}
       onValueChange={(_event, instant) => {
         onChange(convertToTimeOfDay(instant, readDeviceTimeZone()));
         onClose();

@@ -5,7 +5,7 @@ import type { LocalTime } from '@/domain/local-time';
 import type { Records } from '@/domain/records';
 import type { NotificationKind } from '@/domain/services/notification-service';
 
-export type LoadStatus = 'loading' | 'ready' | 'failed' | 'newer-format';
+type LoadStatus = 'loading' | 'ready' | 'failed' | 'newer-format';
 
 export type Message = { id: string; text: string; undoAction?: () => Promise<unknown> };
 

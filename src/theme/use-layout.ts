@@ -9,7 +9,7 @@ type Layout = {
   /** The horizontal padding that centres a column of contentWidth. */
   gutter: number;
   /** True if illustrations must shrink to leave height for the text. */
-  isShort: boolean;
+  isCompact: boolean;
   /** True if a row has too little width for its optional decoration. */
   isNarrow: boolean;
   /** True if rows must stack and footers must scroll. */
@@ -26,7 +26,7 @@ export function useLayout(): Layout {
     windowHeight: height,
     contentWidth: width - 2 * gutter,
     gutter,
-    isShort: height < 740 || hasLargeText,
+    isCompact: height < 740 || hasLargeText,
     isNarrow: isSmallPhone || hasLargeText,
     hasLargeText,
   };

@@ -82,7 +82,9 @@ describe('announcements', () => {
     await pressButton('Remove from menu');
     await openTab('Settings');
 
-    expect(getAnnouncements()).toEqual(['Removed from your menu.']);
+    expect(getAnnouncements()).toEqual([
+      'Removed from your menu. Undo is at the bottom of the screen.',
+    ]);
   });
 
   test('a repeated message is announced each time', async () => {

@@ -88,9 +88,9 @@ test('the second tap on "Do this" does not press the Done button that replaces i
 
 test('a later tap is ignored for as long as the first is still running', async () => {
   const { billing } = await renderApp({ storeConnection: 'unresponsive', url: '/settings' });
-  jest.spyOn(billing, 'restorePurchases');
+  jest.spyOn(billing, 'fetchEntitlement');
 
   await pressButtons('Restore purchases', 'Restore purchases');
 
-  expect(billing.restorePurchases).toHaveBeenCalledTimes(1);
+  expect(billing.fetchEntitlement).toHaveBeenCalledTimes(1);
 });

@@ -73,11 +73,18 @@ test('cancels a reminder that the backup does not have', async () => {
   expect(app.services.notifications.getSchedule().reminder).toBeNull();
 });
 
-test('turns the restored reminder off, with the note, on a phone without the permission', async () => {
-  const app = await launchAndRestore({ notificationPermission: 'undetermined' });
+test('turns the restored reminder off, with the note, on a phone that denies it', async () => {
+  const app = await launchAndRestore({ notificationPermission: 'denied' });
 
   expect(app.selectState(selectProfile).reminderEnabled).toBe(false);
   expect(app.getState().deniedNotifications).toContain('reminder');
+});
+
+test('asks for a restored reminder to be switched on, on a phone that was never asked', async () => {
+  const app = await launchAndRestore({ notificationPermission: 'undetermined' });
+
+  expect(app.selectState(selectProfile).reminderEnabled).toBe(false);
+  expect(app.getState().message?.text).toMatch(/until you switch them on again/);
 });
 
 test('backs up and restores 20,000 completions with progress', async () => {

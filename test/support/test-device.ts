@@ -61,6 +61,7 @@ export function createTestDevice({
     getAppVersion: () => '1.0.0',
     getRandomNumber: createRandomGenerator(randomSeed),
     createId: () => `id-${String(++idCount).padStart(6, '0')}`,
+    logError: () => {},
     playHaptic: (kind) => void playedHaptics.push(kind),
     acquireWakeLock() {
       wakeLockCount += 1;

@@ -39,8 +39,9 @@ export async function toggleSwitch(name: Name) {
 }
 
 export async function openTab(name: 'Menu' | 'Packs' | 'History' | 'Settings') {
-  // On iOS a tab has the role "button". The tab bar is rendered after the screen's own buttons.
-  await pressElement(screen.getAllByRole(/^(tab|button)$/, { name }).at(-1)!);
+  await pressElement(
+    Platform.OS === 'ios' ? getButton(`${name}, tab`) : screen.getByRole('tab', { name }),
+  );
 }
 
 export async function enterText(label: string, text: string) {

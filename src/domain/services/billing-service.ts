@@ -9,7 +9,8 @@ export type Product = {
 
 export type Entitlement = { productId: string | null; active: boolean; expiresAt: string | null };
 
-export type PurchaseStatus = 'purchased' | 'pending' | 'cancelled' | 'refused';
+/** 'unconfirmed' means that a transaction exists, but the store lists no subscription for it. */
+export type PurchaseStatus = 'purchased' | 'pending' | 'unconfirmed' | 'cancelled' | 'refused';
 
 /** Every call rejects when the store is unreachable. The caller applies timeouts. */
 export type BillingService = {

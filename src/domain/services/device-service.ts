@@ -14,6 +14,8 @@ export type DeviceService = {
   /** A uniform number in [0, 1). */
   getRandomNumber(): number;
   createId(): string;
+  /** Writes a handled error to the device's local log. */
+  logError(error: unknown): void;
   playHaptic(kind: HapticKind): void;
   /** Keeps the screen on until the returned function is called. */
   acquireWakeLock(): () => void;

@@ -2,9 +2,11 @@ import type { Unsubscribe } from './unsubscribe';
 
 export type NotificationKind = 'reminder' | 'timer';
 
+export type NotificationPermission = 'undetermined' | 'granted' | 'denied';
+
 /** Scheduling replaces the pending notification of the same kind. */
 export type NotificationService = {
-  hasPermission(): Promise<boolean>;
+  getPermission(): Promise<NotificationPermission>;
   requestPermission(): Promise<boolean>;
   /** Asks for exact alarms on Android versions that restrict them. Elsewhere it does nothing. */
   requestExactAlarmPermission(): Promise<void>;

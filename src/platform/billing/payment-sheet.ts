@@ -18,5 +18,5 @@ export async function presentPaymentSheet(offer: Offer): Promise<PurchaseStatus 
   if (!transaction) return null;
 
   // StoreKit can return an expired transaction, and expo-iap emits no event for a replayed one.
-  return (await queryOwnershipStatus()) ?? 'refused';
+  return (await queryOwnershipStatus().catch(() => null)) ?? 'unconfirmed';
 }

@@ -73,10 +73,10 @@ describe('purchaseOffer', () => {
     expect(await createPurchaseFlow().purchaseOffer(OFFER)).toBe('cancelled');
   });
 
-  test('resolves to refused when requestPurchase returns an expired transaction', async () => {
+  test('resolves to unconfirmed when requestPurchase returns an unlisted transaction', async () => {
     iap.requestPurchase.mockResolvedValue(PURCHASE);
 
-    expect(await createPurchaseFlow().purchaseOffer(OFFER)).toBe('refused');
+    expect(await createPurchaseFlow().purchaseOffer(OFFER)).toBe('unconfirmed');
   });
 
   test('ignores an expired transaction replayed while the payment sheet is open', async () => {
@@ -97,12 +97,12 @@ describe('purchaseOffer', () => {
     expect(await statusPromise).toBe('pending');
   });
 
-  test('rejects when the store cannot confirm a purchase event', async () => {
+  test('resolves to unconfirmed when the store cannot confirm a purchase event', async () => {
     const { statusPromise } = await startPurchase();
     iap.getActiveSubscriptions.mockRejectedValue(new Error('Service error'));
     emitPurchase();
 
-    await expect(statusPromise).rejects.toThrow('Service error');
+    expect(await statusPromise).toBe('unconfirmed');
   });
 
   test('skips the payment sheet when the other product is owned', async () => {

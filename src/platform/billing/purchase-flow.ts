@@ -46,9 +46,9 @@ export function createPurchaseFlow(): PurchaseFlow {
       if (!entitlement.active) return;
       if (request) request.resolve('purchased');
       else listeners.forEach((listener) => listener(entitlement));
-    } catch (error) {
-      // When request is null, the next entitlement check finds the purchase.
-      request?.reject(error);
+    } catch {
+      // The user may have paid. The next entitlement check finds the purchase.
+      request?.resolve('unconfirmed');
     }
   }
 

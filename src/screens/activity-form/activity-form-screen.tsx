@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useRef, useState, type ReactElement } from 'react';
-import type { TextInputInstance } from 'react-native';
+import { Keyboard, type TextInputInstance } from 'react-native';
 
 import { Button } from '@/components/button';
 import { ConfirmDialog } from '@/components/confirm-dialog';
@@ -22,15 +22,23 @@ type ActivityFormProps = { editedActivity?: OwnActivity; initialCourse: Course |
 function ActivityForm({ editedActivity, initialCourse }: ActivityFormProps): ReactElement {
   const { draft, errors, duplicateWarning, updateDraft, submitForm, discardRequest } =
     useActivityForm(editedActivity, initialCourse);
-  const [focusedOffset, setFocusedOffset] = useState(0);
+  const [scrollAnchor, setScrollAnchor] = useState({ y: 0 });
+  // KeyboardAvoidingView misses a keyboard that was already open when it mounted.
+  const [shouldFocusTitle] = useState(() => !editedActivity && !Keyboard.isVisible());
   const titleInput = useRef<TextInputInstance>(null);
   const instructionsInput = useRef<TextInputInstance>(null);
   const durationInput = useRef<TextInputInstance>(null);
 
+  function scrollToOffset(y: number): void {
+    setScrollAnchor({ y });
+  }
+
   async function saveOrFocusError(): Promise<void> {
     const submitErrors = await submitForm();
+    // A field that already has focus fires no focus event, but may have been scrolled away.
+    scrollToOffset(scrollAnchor.y);
     if (submitErrors.title) titleInput.current?.focus();
-    else if (submitErrors.course) setFocusedOffset(0);
+    else if (submitErrors.course) scrollToOffset(0);
     else if (submitErrors.instructions) instructionsInput.current?.focus();
     else if (submitErrors.durationLabel) durationInput.current?.focus();
   }
@@ -38,7 +46,7 @@ function ActivityForm({ editedActivity, initialCourse }: ActivityFormProps): Rea
   return (
     <Screen
       header={<ScreenHeader isModal title={editedActivity ? 'Edit your own' : 'Add your own'} />}
-      focusedOffset={focusedOffset}
+      scrollAnchor={scrollAnchor}
       footer={<Button label="Save" onPress={saveOrFocusError} />}
     >
       <TextField
@@ -49,10 +57,10 @@ function ActivityForm({ editedActivity, initialCourse }: ActivityFormProps): Rea
         lengthLimit={MAX_TITLE_LENGTH}
         error={errors.title}
         warning={duplicateWarning}
-        autoFocus={!editedActivity}
+        autoFocus={shouldFocusTitle}
         enterKeyHint="done"
         onChangeText={(title) => updateDraft({ title })}
-        onFocus={setFocusedOffset}
+        onFocus={scrollToOffset}
       />
       <CourseField
         course={draft.course}
@@ -69,7 +77,7 @@ function ActivityForm({ editedActivity, initialCourse }: ActivityFormProps): Rea
         lengthLimit={MAX_INSTRUCTIONS_LENGTH}
         error={errors.instructions}
         onChangeText={(instructions) => updateDraft({ instructions })}
-        onFocus={setFocusedOffset}
+        onFocus={scrollToOffset}
       />
       <DurationField
         inputRef={durationInput}
@@ -77,7 +85,7 @@ function ActivityForm({ editedActivity, initialCourse }: ActivityFormProps): Rea
         durationLabel={draft.durationLabel}
         error={errors.durationLabel}
         onChange={(durationLabel) => updateDraft({ durationLabel })}
-        onFocus={setFocusedOffset}
+        onFocus={scrollToOffset}
       />
       {discardRequest && (
         <ConfirmDialog

@@ -25,7 +25,7 @@ export function ActivityScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const catalogue = useAppState((state) => state.catalogue);
   const activity = useLastDefined(useAppState((state) => selectAccessibleActivity(state, id)));
-  const { isShort } = useLayout();
+  const { isCompact } = useLayout();
   if (!activity) return <NotFoundScreen />;
 
   const { title, instructions, course, durationLabel } = activity;
@@ -33,7 +33,7 @@ export function ActivityScreen(): ReactElement {
     <Screen
       headerBackground={getTintName(activity)}
       header={<ActivityHeader activity={activity} />}
-      hero={<ArtworkHero subject={activity} size={isShort ? 72 : 180} />}
+      hero={<ArtworkHero subject={activity} size={isCompact ? 72 : 180} />}
       footer={<ActivityActions activity={activity} />}
     >
       <Row gap="xs" isCentered isWrapping>
@@ -44,7 +44,7 @@ export function ActivityScreen(): ReactElement {
       <Column gap="xs">
         <AppText
           role="heading"
-          variant={isShort || title.length > LONG_TITLE_LENGTH ? 'heading' : 'display'}
+          variant={isCompact || title.length > LONG_TITLE_LENGTH ? 'heading' : 'display'}
           isCentered
         >
           {title}

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { STARTER } from '../../../test/support/catalogue-samples';
-import { renderApp, runExternalEvent } from '../../../test/support/render-app';
+import { renderApp } from '../../../test/support/render-app';
 import { getHeading } from '../../../test/support/screen-queries';
 import { readFixture } from '../../../test/support/stored-data';
 import { openLink, pressButton, pressButtons } from '../../../test/support/user-actions';
@@ -25,14 +25,19 @@ test.each([
   expect(files.sharedFiles).toMatchObject([{ name }]);
 });
 
+test('a slow export shows its progress', async () => {
+  await renderApp({ url: '/backup', pendingSql: /FROM completions/ });
+
+  await pressButton('Save a backup');
+
+  expect(screen.getByRole('progressbar', { name: 'Preparing your file' })).toBeOnTheScreen();
+});
+
 test('a failed export closes the progress dialog and shows a message', async () => {
   const { files } = await renderApp({ url: '/backup' });
-  const sharing = Promise.withResolvers<void>();
-  jest.spyOn(files, 'shareTextFile').mockReturnValue(sharing.promise);
-  await pressButton('Save a backup');
-  expect(screen.getByRole('progressbar', { name: 'Preparing your file' })).toBeOnTheScreen();
+  jest.spyOn(files, 'shareTextFile').mockRejectedValue(new Error('Injected failure'));
 
-  await runExternalEvent(() => sharing.reject(new Error('Injected failure')));
+  await pressButton('Save a backup');
 
   expect(screen.getByText('The file couldn’t be made. Please try again.')).toBeOnTheScreen();
 });

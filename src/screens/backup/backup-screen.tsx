@@ -58,7 +58,7 @@ export function BackupScreen(): ReactElement {
           onPress={() => runExport(shareHistoryCsv)}
         />
       </Card>
-      {exportFraction !== null && (
+      {exportFraction !== null && exportFraction < 1 && (
         <ProgressDialog title="Preparing your file" fraction={exportFraction} />
       )}
       {restoreDialog}

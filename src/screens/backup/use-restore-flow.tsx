@@ -19,7 +19,7 @@ const ERROR_TEXT: Record<BackupErrorCode, string> = {
   truncated: 'That backup is cut short or damaged. Try another copy of it.',
   foreign: 'That file isn’t a Dopamine Menu backup.',
   'newer-version': 'That backup is from a newer version of Dopamine Menu. Update the app first.',
-  'invalid-record': 'Part of that backup is missing or has been altered.',
+  'invalid-record': 'Part of that backup is missing or damaged.',
   'duplicate-record': 'That backup lists the same entry twice.',
   'points-mismatch': 'The points in that backup don’t match its history.',
 };

@@ -25,12 +25,12 @@ import { useUndoCompletion } from '../shared/use-undo-completion';
 
 function CompletionContent({ result }: { result: CompletionResult }): ReactElement {
   const { tints } = useAppTheme();
-  const { isShort } = useLayout();
+  const { isCompact } = useLayout();
   const undoCompletion = useUndoCompletion();
   const { completion, targetPack, isPackUnlocked } = result;
   // Read once, so that Undo does not change the text during the exit transition.
   const [points] = useState(useAppState(selectPoints));
-  const coinSize = isShort ? 116 : 190;
+  const coinSize = isCompact ? 116 : 190;
   useAnnouncement(`Done. ${completion.pointsAwarded} points added, ${points} in all.`);
 
   async function undoAndLeave(): Promise<void> {
@@ -56,7 +56,7 @@ function CompletionContent({ result }: { result: CompletionResult }): ReactEleme
       }
     >
       <Column
-        gap={isShort ? 'sm' : 'xl'}
+        gap={isCompact ? 'sm' : 'xl'}
         style={[flex.grow, flex.center, { paddingTop: SPACING.xl }]}
       >
         <Sparkles layout="burst">
@@ -67,7 +67,7 @@ function CompletionContent({ result }: { result: CompletionResult }): ReactEleme
           </Reveal>
         </Sparkles>
         <Column gap="xxs" style={{ alignSelf: 'stretch' }}>
-          <AppText role="heading" variant={isShort ? 'title' : 'display'} isCentered>
+          <AppText role="heading" variant={isCompact ? 'title' : 'display'} isCentered>
             {getCompliment(points)}
           </AppText>
           <AppText variant="body" color="onSurfaceVariant" isCentered>

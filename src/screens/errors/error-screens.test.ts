@@ -81,6 +81,20 @@ test('a render error shows the root error boundary, and Retry returns to the app
   expect(getHeading('What sounds good?')).toBeOnTheScreen();
 });
 
+test('Retry leaves a screen that fails on every render', async () => {
+  const { device } = await renderApp({ url: '/settings' });
+  jest.spyOn(device, 'getAppVersion').mockImplementation(() => {
+    throw new Error('Injected render failure');
+  });
+  const logError = jest.mocked(console.error).mockImplementationOnce(() => {});
+  await pressButton('About');
+  logError.mockClear();
+
+  await pressButton('Retry');
+
+  expect(getHeading('What sounds good?')).toBeOnTheScreen();
+});
+
 describe('not found', () => {
   test.each([
     '/no/such/route',

@@ -1,4 +1,4 @@
-import type { ErrorBoundaryProps } from 'expo-router';
+import { router, type ErrorBoundaryProps } from 'expo-router';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, type ReactElement } from 'react';
 
@@ -11,6 +11,13 @@ import { Screen } from '../shared/screen';
 /** Replaces the root layout after a render error, so it provides its own theme. */
 export function RootErrorBoundary({ retry }: ErrorBoundaryProps): ReactElement {
   useEffect(() => hideSplashScreen(), []);
+
+  function retryFromMenu(): Promise<void> {
+    // Rendering the same route again could repeat the error.
+    router.dismissTo('/');
+    return retry();
+  }
+
   return (
     <UiProvider>
       <Screen>
@@ -19,7 +26,7 @@ export function RootErrorBoundary({ retry }: ErrorBoundaryProps): ReactElement {
           title="We dropped a plate"
           text="Something went wrong on this screen, but everything you saved is safe."
         >
-          <Button label="Retry" onPress={retry} />
+          <Button label="Retry" onPress={retryFromMenu} />
         </EmptyState>
       </Screen>
     </UiProvider>

@@ -50,11 +50,11 @@ function showPickScreen(): void {
 
 function FiltersHero(): ReactElement {
   const { colors } = useAppTheme();
-  const { isShort } = useLayout();
+  const { isCompact } = useLayout();
   const expression = useClocheExpression();
   return (
     <View style={{ backgroundColor: colors.brand }}>
-      {!isShort && (
+      {!isCompact && (
         <View style={styles.cloche}>
           <ClocheIllustration width={170} expression={expression} />
         </View>
@@ -78,7 +78,7 @@ export function FiltersScreen(): ReactElement {
   const hasFilter = hasContextFilter(filters) || (!pack && courseFilter !== null);
   const countText =
     matchCount === 0 ? 'Nothing fits' : formatCount(matchCount, 'thing fits', 'things fit');
-  const matchText = pack ? `${countText} in ${pack.name}` : countText;
+  const matchText = pack ? `${pack.name}: ${countText}` : countText;
   useAnnouncement(matchText);
 
   function clearFilters(): Promise<boolean> {

@@ -20,11 +20,11 @@ function CourseChips(): ReactElement {
   const courseFilter = useAppState(selectCourseFilter);
   const { gutter, windowWidth } = useLayout();
   const scrollView = useRef<ScrollViewInstance>(null);
-  const [contentWidth, setContentWidth] = useState(0);
+  const [scrollContentWidth, setScrollContentWidth] = useState(0);
 
   // Scrolling in proportion to the selected chip's index keeps that chip in view.
   const selectedIndex = courseFilter === null ? 0 : courses.indexOf(courseFilter) + 1;
-  const offset = (Math.max(contentWidth - windowWidth, 0) * selectedIndex) / courses.length;
+  const offset = (Math.max(scrollContentWidth - windowWidth, 0) * selectedIndex) / courses.length;
   useEffect(() => {
     scrollView.current?.scrollTo({ x: offset });
   }, [offset]);
@@ -37,7 +37,7 @@ function CourseChips(): ReactElement {
       horizontal
       scrollsToTop={false}
       showsHorizontalScrollIndicator={false}
-      onContentSizeChange={(width) => setContentWidth(width)}
+      onContentSizeChange={(width) => setScrollContentWidth(width)}
       contentContainerStyle={{
         gap: SPACING.xs,
         paddingHorizontal: gutter,

@@ -75,7 +75,7 @@ describe('courses', () => {
   test('the cloche stays in reach after the header has scrolled away', async () => {
     await renderApp();
     const layout = { x: 0, y: 0, width: 400, height: 300 };
-    await fireEvent(getHeading('What sounds good?'), 'layout', { nativeEvent: { layout } });
+    await fireEvent(screen.getByTestId('menu-hero'), 'layout', { nativeEvent: { layout } });
 
     await scrollTo(screen.getByLabelText('Activities'), { y: 1000 });
 

@@ -56,7 +56,7 @@ export function MenuScreen(): ReactElement {
         )}
         ListHeaderComponent={
           <View aria-hidden={isScrolled}>
-            <View onLayout={measureHero}>
+            <View testID="menu-hero" onLayout={measureHero}>
               <MenuHero />
             </View>
             <View onLayout={measureFilterBar}>

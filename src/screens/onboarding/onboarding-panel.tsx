@@ -40,7 +40,7 @@ export function OnboardingPanel({
   isActive: boolean;
 }): ReactElement {
   const { colors } = useAppTheme();
-  const { windowWidth, windowHeight, contentWidth, gutter, isShort } = useLayout();
+  const { windowWidth, windowHeight, contentWidth, gutter, isCompact } = useLayout();
   const size = Math.min(contentWidth * 0.88, windowHeight * 0.4);
   useAnnouncement(isActive ? `${panel.title} ${panel.text}` : null);
   return (
@@ -57,7 +57,12 @@ export function OnboardingPanel({
         </Sparkles>
       </View>
       <Column gap="sm" style={styles.text}>
-        <AppText role="heading" variant={isShort ? 'title' : 'display'} color="onBrand" isCentered>
+        <AppText
+          role="heading"
+          variant={isCompact ? 'title' : 'display'}
+          color="onBrand"
+          isCentered
+        >
           {panel.title}
         </AppText>
         <AppText variant="body" color="onBrandVariant" isCentered>

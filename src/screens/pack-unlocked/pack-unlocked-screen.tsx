@@ -2,17 +2,15 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ActivityListRow } from '@/components/activity-list-row';
 import { AppText } from '@/components/app-text';
 import { Column, flex } from '@/components/box';
 import { Button } from '@/components/button';
-import { Card } from '@/components/card';
 import { ClocheLid } from '@/components/illustrations/cloche-illustration';
 import { getPackTintName, PackIllustration } from '@/components/illustrations/pack-illustration';
 import { Reveal } from '@/components/reveal';
 import { Sparkles } from '@/components/sparkles';
 import { useAnnouncement } from '@/components/use-announcement';
-import { findPack, getPackActivities, type Pack } from '@/domain/catalogue';
+import { findPack, type Pack } from '@/domain/catalogue';
 import { scrollMenuToPack } from '@/state/actions/menu-actions';
 import { useApp, useAppState } from '@/state/app-provider';
 import { SPACING } from '@/theme/metrics';
@@ -21,11 +19,12 @@ import { useLayout } from '@/theme/use-layout';
 
 import { NotFoundScreen } from '../errors/not-found-screen';
 import { openMenu } from '../shared/navigation';
+import { PackActivityList } from '../shared/pack-activity-list';
 import { Screen } from '../shared/screen';
 
 function UnlockArtwork({ packId }: { packId: string }): ReactElement {
   const { colors, tints } = useAppTheme();
-  const size = useLayout().isShort ? 120 : 180;
+  const size = useLayout().isCompact ? 120 : 180;
   const tileStyle = {
     width: size,
     height: size,
@@ -58,10 +57,6 @@ type PackUnlockedProps = { pack: Pack; wasAlreadyAvailable: boolean };
 
 function PackUnlockedContent({ pack, wasAlreadyAvailable }: PackUnlockedProps): ReactElement {
   const app = useApp();
-  const activities = getPackActivities(
-    useAppState((state) => state.catalogue),
-    pack.id,
-  );
   const overline = wasAlreadyAvailable ? 'You’ve earned a star for' : 'New on your menu';
   useAnnouncement(`${overline}: ${pack.name}`);
 
@@ -93,11 +88,7 @@ function PackUnlockedContent({ pack, wasAlreadyAvailable }: PackUnlockedProps): 
         </View>
       </Column>
       <Reveal effect="fade" delayMs={150}>
-        <Card>
-          {activities.map((activity) => (
-            <ActivityListRow key={activity.id} activity={activity} />
-          ))}
-        </Card>
+        <PackActivityList pack={pack} />
       </Reveal>
     </Screen>
   );

@@ -1,44 +1,36 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { ActivityListRow } from '@/components/activity-list-row';
 import { AppText } from '@/components/app-text';
 import { ArtworkHero } from '@/components/artwork-hero';
 import { Column, Row } from '@/components/box';
-import { Card } from '@/components/card';
 import { getPackTintName } from '@/components/illustrations/pack-illustration';
 import { Tag } from '@/components/tag';
-import { findPack, getPackActivities, type Pack } from '@/domain/catalogue';
+import { findPack, type Pack } from '@/domain/catalogue';
 import { useAppState } from '@/state/app-provider';
-import { selectVisibleActivities } from '@/state/selectors/activity-selectors';
 import { useLayout } from '@/theme/use-layout';
 
 import { PackActions } from './pack-actions';
 import { NotFoundScreen } from '../errors/not-found-screen';
 import { openActivity } from '../shared/navigation';
+import { PackActivityList } from '../shared/pack-activity-list';
 import { Screen } from '../shared/screen';
 import { ScreenHeader } from '../shared/screen-header';
 import { usePackState } from '../shared/use-pack-state';
 
 function PackContent({ pack }: { pack: Pack }): ReactElement {
-  const activities = getPackActivities(
-    useAppState((state) => state.catalogue),
-    pack.id,
-  );
-  const visibleActivities = useAppState(selectVisibleActivities);
-  const { statusBadge, isAvailable, isEarned, isHidden } = usePackState(pack);
-  const { isShort } = useLayout();
+  const { statusBadge, isAvailable, isEarned } = usePackState(pack);
+  const { isCompact } = useLayout();
   const tint = getPackTintName(pack.id);
-  const isOnMenu = isAvailable && !isHidden;
   return (
     <Screen
       headerBackground={tint}
       header={<ScreenHeader buttonBackground="surface" />}
-      hero={<ArtworkHero subject={{ packId: pack.id }} size={isShort ? 72 : 132} />}
+      hero={<ArtworkHero subject={{ packId: pack.id }} size={isCompact ? 72 : 132} />}
       footer={<PackActions pack={pack} />}
     >
       <Column gap="xs">
-        <AppText role="heading" variant={isShort ? 'title' : 'display'} isCentered>
+        <AppText role="heading" variant={isCompact ? 'title' : 'display'} isCentered>
           {pack.name}
         </AppText>
         <AppText variant="italic" color="onSurfaceVariant" isCentered>
@@ -49,16 +41,7 @@ function PackContent({ pack }: { pack: Pack }): ReactElement {
           {isEarned && <Tag icon="star" label="Earned" />}
         </Row>
       </Column>
-      <Card>
-        {activities.map((activity) => (
-          <ActivityListRow
-            key={activity.id}
-            activity={activity}
-            note={isOnMenu && !visibleActivities.includes(activity) ? 'Hidden' : undefined}
-            onPress={isAvailable ? () => openActivity(activity.id) : undefined}
-          />
-        ))}
-      </Card>
+      <PackActivityList pack={pack} onActivityPress={isAvailable ? openActivity : undefined} />
     </Screen>
   );
 }

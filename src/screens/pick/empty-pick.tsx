@@ -49,12 +49,12 @@ export function EmptyPick({ packId }: { packId: string | null }): ReactElement {
       isOnBrand
       expression="apologetic"
       title="An empty plate"
-      text={
-        packId ? 'Nothing left in this pack – restore items or add your own.' : EMPTY_COURSE_TEXT
-      }
+      text={packId ? 'Everything in this pack is hidden.' : EMPTY_COURSE_TEXT}
     >
       <Button label="Restore items" variant="accent" onPress={openHiddenItems} />
-      <Button label="Add your own" variant="brand" onPress={() => openNewActivityForm(course)} />
+      {packId === null && (
+        <Button label="Add your own" variant="brand" onPress={() => openNewActivityForm(course)} />
+      )}
     </EmptyState>
   );
 }

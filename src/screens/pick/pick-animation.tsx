@@ -27,9 +27,9 @@ const LIFT_FRACTIONS = [0, 0, 0, 0, 1];
 /** Lifts the lid off the plate while children, the card, grows from beneath it. */
 export function PickAnimation({ children }: { children: ReactNode }): ReactElement {
   const { colors } = useAppTheme();
-  const { contentWidth, isShort } = useLayout();
+  const { contentWidth, isCompact } = useLayout();
   const plateWidth = Math.min(contentWidth, MAX_PLATE_WIDTH);
-  const lidWidth = plateWidth * (isShort ? 0.42 : 0.58);
+  const lidWidth = plateWidth * (isCompact ? 0.42 : 0.58);
   const lidGap = lidWidth * 0.14;
 
   const isMotionReduced = useReducedMotion();
@@ -58,9 +58,9 @@ export function PickAnimation({ children }: { children: ReactNode }): ReactEleme
   });
 
   return (
-    <View style={[styles.stage, { width: plateWidth }]}>
+    <View style={[styles.container, { width: plateWidth }]}>
       <View style={styles.backdrop}>
-        <Circle size={plateWidth * (isShort ? 1 : 1.24)} color={colors.brandVariant} />
+        <Circle size={plateWidth * (isCompact ? 1 : 1.24)} color={colors.brandVariant} />
       </View>
       <View style={[styles.lid, { marginBottom: lidGap }]}>
         <Sparkles layout="sides">
@@ -70,7 +70,7 @@ export function PickAnimation({ children }: { children: ReactNode }): ReactEleme
         </Sparkles>
       </View>
       <View
-        style={{ marginHorizontal: isShort ? SPACING.xs : SPACING.md }}
+        style={{ marginHorizontal: isCompact ? SPACING.xs : SPACING.md }}
         onLayout={(event) => cardHeight.set(event.nativeEvent.layout.height)}
       >
         <Animated.View style={[styles.card, cardStyle]}>{children}</Animated.View>
@@ -83,7 +83,7 @@ export function PickAnimation({ children }: { children: ReactNode }): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  stage: { flexGrow: 1, alignSelf: 'center', justifyContent: 'center' },
+  container: { flexGrow: 1, alignSelf: 'center', justifyContent: 'center' },
   backdrop: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
   lid: { alignItems: 'center', zIndex: 1 },
   card: { marginBottom: 2 },

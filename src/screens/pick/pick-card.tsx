@@ -16,25 +16,25 @@ const MAX_INSTRUCTION_LINE_COUNT = 6;
 
 export function PickCard({ activity }: { activity: Activity }): ReactElement {
   const { colors } = useAppTheme();
-  const { isShort } = useLayout();
+  const { isCompact } = useLayout();
   const summary = joinLabels(COURSE_LABELS[activity.course].name, activity.durationLabel);
   useAnnouncement(`The chef picked: ${activity.title}. ${summary}`);
   return (
     <Column
-      gap={isShort ? 'xxs' : 'xs'}
+      gap={isCompact ? 'xxs' : 'xs'}
       isCentered
       style={[
         styles.card,
-        { backgroundColor: colors.surface, padding: isShort ? SPACING.md : SPACING.lg },
+        { backgroundColor: colors.surface, padding: isCompact ? SPACING.md : SPACING.lg },
       ]}
     >
-      {!isShort && <ArtworkBadge subject={activity} size={76} />}
-      <AppText role="heading" variant={isShort ? 'subheading' : 'heading'} isCentered>
+      {!isCompact && <ArtworkBadge subject={activity} size={76} />}
+      <AppText role="heading" variant={isCompact ? 'subheading' : 'heading'} isCentered>
         {activity.title}
       </AppText>
       {activity.instructions !== '' && (
         <AppText
-          variant={isShort ? 'caption' : 'body'}
+          variant={isCompact ? 'caption' : 'body'}
           color="onSurfaceVariant"
           isCentered
           numberOfLines={MAX_INSTRUCTION_LINE_COUNT}

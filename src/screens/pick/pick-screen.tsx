@@ -41,7 +41,7 @@ function selectPickedActivity(state: AppState): Activity | undefined {
 
 function PickActions({ pick, activity }: { pick: PickResult; activity: Activity }): ReactElement {
   const app = useApp();
-  const { isShort } = useLayout();
+  const { isCompact } = useLayout();
   const filterSummary = useAppState((state) => selectFilterSummary(state, pick.packId));
   const pickActivity = usePickActivity(pick.packId, null);
 
@@ -49,7 +49,7 @@ function PickActions({ pick, activity }: { pick: PickResult; activity: Activity 
     if (await setCurrentActivity(app, activity.id)) openActivity(activity.id);
   }
 
-  const buttonStyle = isShort ? flex.grow : ({ width: '100%' } as const);
+  const buttonStyle = isCompact ? flex.grow : ({ width: '100%' } as const);
   return (
     <>
       <FilterSummaryChip label={filterSummary} onPress={() => openFilters(pick.packId)} />

@@ -34,8 +34,8 @@ export function PremiumLayout({
   children,
 }: PremiumLayoutProps): ReactElement {
   const { colors } = useAppTheme();
-  const { gutter, isShort } = useLayout();
-  const artworkSize = isShort ? 56 : 88;
+  const { gutter, isCompact } = useLayout();
+  const artworkSize = isCompact ? 56 : 88;
   return (
     <Screen
       headerBackground="brand"
@@ -59,7 +59,7 @@ export function PremiumLayout({
             </Sparkles>
             <AppText
               role="heading"
-              variant={isShort ? 'title' : 'display'}
+              variant={isCompact ? 'title' : 'display'}
               color="onBrand"
               isCentered
               style={{ marginTop: SPACING.xxs }}

@@ -84,7 +84,7 @@ function PurchaseActions({ product, isLoading, onRetry }: PurchaseActionsProps):
 }
 
 export function PremiumOffer({ isPickLimit }: { isPickLimit: boolean }): ReactElement {
-  const { isShort } = useLayout();
+  const { isCompact } = useLayout();
   const { products, isLoading, retryLoad } = useProducts();
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const product = products.find(({ id }) => id === selectedId) ?? products[0];
@@ -118,9 +118,9 @@ export function PremiumOffer({ isPickLimit }: { isPickLimit: boolean }): ReactEl
     );
   }
   return (
-    <PremiumLayout title="The whole kitchen" subtitle="with Premium" footer={!isShort && actions}>
+    <PremiumLayout title="The whole kitchen" subtitle="with Premium" footer={!isCompact && actions}>
       {offer}
-      {isShort && actions}
+      {isCompact && actions}
     </PremiumLayout>
   );
 }

@@ -8,9 +8,11 @@ import type { Message } from '@/state/app-state';
 const MESSAGE_TIMEOUT_MS = 5000;
 const UNDO_TIMEOUT_MS = 10_000;
 
+const UNDO_HINT = 'Undo is at the bottom of the screen.';
+
 function MessageEffects({ message }: { message: Message }): null {
   const app = useApp();
-  useAnnouncement(message.text);
+  useAnnouncement(message.undoAction ? `${message.text} ${UNDO_HINT}` : message.text);
   useEffect(() => {
     const timeoutMs = message.undoAction ? UNDO_TIMEOUT_MS : MESSAGE_TIMEOUT_MS;
     const timeoutId = setTimeout(() => dismissMessage(app, message.id), timeoutMs);

@@ -1,5 +1,6 @@
 import { Tabs, type BottomTabNavigationOptions } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/app-text';
@@ -9,10 +10,21 @@ import { useAppTheme } from '@/theme/theme';
 
 const TAB_BAR_HEIGHT = 62;
 
-function createTabOptions(title: string, icon: IconName): BottomTabNavigationOptions {
+type Tab = { name: string; title: string; icon: IconName };
+
+const TABS: Tab[] = [
+  { name: 'index', title: 'Menu', icon: 'menu' },
+  { name: 'packs', title: 'Packs', icon: 'packs' },
+  { name: 'history', title: 'History', icon: 'history' },
+  { name: 'settings', title: 'Settings', icon: 'settings' },
+];
+
+function createTabOptions({ title, icon }: Tab, index: number): BottomTabNavigationOptions {
   return {
     title,
-    tabBarAccessibilityLabel: title,
+    // iOS has no tab role, and a custom tabBarLabel turns off the library's spoken position.
+    tabBarAccessibilityLabel:
+      Platform.OS === 'ios' ? `${title}, tab, ${index + 1} of ${TABS.length}` : title,
     tabBarIcon: ({ focused }) => (
       <Icon
         name={icon}
@@ -51,10 +63,9 @@ export function TabsLayout(): ReactElement {
         },
       }}
     >
-      <Tabs.Screen name="index" options={createTabOptions('Menu', 'menu')} />
-      <Tabs.Screen name="packs" options={createTabOptions('Packs', 'packs')} />
-      <Tabs.Screen name="history" options={createTabOptions('History', 'history')} />
-      <Tabs.Screen name="settings" options={createTabOptions('Settings', 'settings')} />
+      {TABS.map((tab, index) => (
+        <Tabs.Screen key={tab.name} name={tab.name} options={createTabOptions(tab, index)} />
+      ))}
     </Tabs>
   );
 }

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { FRESH_AIR_AMUSE, STARTER } from '../../../test/support/catalogue-samples';
-import { renderApp } from '../../../test/support/render-app';
+import { advanceTimers, renderApp } from '../../../test/support/render-app';
 import { getAnnouncements, getHeading } from '../../../test/support/screen-queries';
 import { enterText, pressButton } from '../../../test/support/user-actions';
 
@@ -35,11 +35,12 @@ test('clearing the field returns to the prompt', async () => {
   expect(getHeading('What do you fancy?')).toBeOnTheScreen();
 });
 
-test('the number of matches is announced, also when there is none', async () => {
+test('the number of matches is announced once typing pauses', async () => {
   await renderApp({ url: '/search' });
 
   await enterText(FIELD_LABEL, STARTER.title);
   await enterText(FIELD_LABEL, 'xyzzy');
+  await advanceTimers(1000);
 
-  expect(getAnnouncements()).toEqual(['1 match', '0 matches']);
+  expect(getAnnouncements()).toEqual(['0 matches']);
 });

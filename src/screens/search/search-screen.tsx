@@ -1,6 +1,14 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useDeferredValue, useEffect, useRef, useState, type ReactElement } from 'react';
-import { KeyboardAvoidingView } from 'react-native';
+import { useFocusEffect } from 'expo-router';
+import {
+  useCallback,
+  useDeferredValue,
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
+import { KeyboardAvoidingView, View, type TextInputInstance } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/app-text';
@@ -24,6 +32,8 @@ import { BottomOverlay } from '../shared/bottom-overlay';
 import { goBack, openNewActivityForm } from '../shared/navigation';
 import { ScreenFrame } from '../shared/screen-frame';
 import { HeaderRow } from '../shared/screen-header';
+
+const TYPING_PAUSE_MS = 700;
 
 function EmptySearch({ hasQuery }: { hasQuery: boolean }): ReactElement {
   if (!hasQuery)
@@ -54,7 +64,7 @@ function SearchResults({ query }: { query: string }): ReactElement {
   const list = useRef<FlashListRef<Activity>>(null);
   const results = query === '' ? [] : searchActivities(searchIndex, query);
   const countText = formatCount(results.length, 'match', 'matches');
-  useAnnouncement(query === '' ? null : countText);
+  useAnnouncement(query === '' ? null : countText, TYPING_PAUSE_MS);
 
   useEffect(() => {
     list.current?.scrollToTop({ animated: false });
@@ -91,12 +101,17 @@ export function SearchScreen(): ReactElement {
   // The field shows each keystroke before the results render.
   const query = useDeferredValue(normalizeText(text));
   const bottomInset = useSafeAreaInsets().bottom;
+  const input = useRef<TextInputInstance>(null);
+  // Closes the keyboard when another screen covers this one.
+  useFocusEffect(useCallback(() => () => input.current?.blur(), []));
+
   return (
     <ScreenFrame
       header={
         <HeaderRow>
           <IconButton icon="back" accessibilityLabel="Back" onPress={goBack} />
           <Input
+            ref={input}
             role="searchbox"
             aria-label="Search the menu"
             placeholder="Search the menu"
@@ -119,9 +134,11 @@ export function SearchScreen(): ReactElement {
       }
     >
       <KeyboardAvoidingView behavior="padding" style={flex.fill}>
-        <SearchResults query={query} />
+        <View style={flex.fill}>
+          <SearchResults query={query} />
+          <BottomOverlay bottomInset={bottomInset} />
+        </View>
       </KeyboardAvoidingView>
-      <BottomOverlay bottomInset={bottomInset} />
     </ScreenFrame>
   );
 }

@@ -19,11 +19,50 @@ import { openActivity } from './navigation';
 import { useCompleteActivity } from './use-complete-activity';
 import { useRemainingMs } from './use-remaining-ms';
 
-function TimerStatus({ timer }: { timer: Timer }): string {
-  const remainingMs = useRemainingMs(timer);
+function ActivitySummary({
+  activity,
+  status,
+  onPress,
+}: {
+  activity: Activity;
+  status?: string;
+  onPress(): void;
+}): ReactElement {
+  return (
+    <Touchable
+      aria-label={`Now serving: ${activity.title}`}
+      aria-valuetext={status}
+      onPress={onPress}
+      style={[flex.row, styles.summary]}
+    >
+      <ArtworkBadge subject={activity} size={44} />
+      <View style={flex.fill}>
+        <AppText variant="labelSmall" color="onBrand" numberOfLines={1}>
+          {activity.title}
+        </AppText>
+        <AppText variant="caption" color="onBrandVariant" numberOfLines={1}>
+          {status ?? 'Now serving'}
+        </AppText>
+      </View>
+    </Touchable>
+  );
+}
+
+function formatTimerStatus(timer: Timer, remainingMs: number): string {
   if (remainingMs === 0) return 'Timer finished';
   const countdown = formatCountdown(remainingMs);
   return timer.status === 'paused' ? `Paused at ${countdown}` : `${countdown} left`;
+}
+
+function TimerSummary({ activity, timer }: { activity: Activity; timer: Timer }): ReactElement {
+  const status = formatTimerStatus(timer, useRemainingMs(timer));
+  return (
+    <ActivitySummary
+      activity={activity}
+      status={status}
+      onPress={() => router.navigate('/timer')}
+    />
+  );
 }
 
 function ActivityBar({
@@ -37,21 +76,11 @@ function ActivityBar({
   const completeActivity = useCompleteActivity(activity);
   return (
     <Row style={[styles.bar, { backgroundColor: colors.brand, borderColor: colors.brandVariant }]}>
-      <Touchable
-        aria-label={`Now serving: ${activity.title}`}
-        onPress={() => (timer ? router.navigate('/timer') : openActivity(activity.id))}
-        style={[flex.row, styles.summary]}
-      >
-        <ArtworkBadge subject={activity} size={44} />
-        <View style={flex.fill}>
-          <AppText variant="labelSmall" color="onBrand" numberOfLines={1}>
-            {activity.title}
-          </AppText>
-          <AppText variant="caption" color="onBrandVariant" numberOfLines={1}>
-            {timer ? <TimerStatus timer={timer} /> : 'Now serving'}
-          </AppText>
-        </View>
-      </Touchable>
+      {timer ? (
+        <TimerSummary activity={activity} timer={timer} />
+      ) : (
+        <ActivitySummary activity={activity} onPress={() => openActivity(activity.id)} />
+      )}
       <IconButton
         icon="check"
         accessibilityLabel={`Done: ${activity.title}`}

@@ -14,15 +14,15 @@ type ScreenProps = ScreenFrameProps & {
   hero?: ReactNode;
   /** The actions. They stay at the bottom, except at large font sizes, where they scroll. */
   footer?: ReactNode;
-  /** The content offset of the focused field, which is kept in view as the keyboard opens. */
-  focusedOffset?: number;
+  /** A form's content offset to scroll to, for each new object and when the keyboard opens. */
+  scrollAnchor?: { y: number };
 };
 
 /** A scrolling screen that stays clear of the safe areas and the keyboard. */
 export function Screen({
   hero,
   footer,
-  focusedOffset,
+  scrollAnchor,
   children,
   ...frameProps
 }: ScreenProps): ReactElement {
@@ -32,8 +32,8 @@ export function Screen({
   const [viewportHeight, setViewportHeight] = useState(0);
 
   useEffect(() => {
-    if (focusedOffset !== undefined) scrollView.current?.scrollTo({ y: focusedOffset });
-  }, [focusedOffset, viewportHeight]);
+    if (scrollAnchor) scrollView.current?.scrollTo(scrollAnchor);
+  }, [scrollAnchor, viewportHeight]);
 
   const isFooterFixed = Boolean(footer) && !hasLargeText;
   const footerView = (
@@ -53,15 +53,13 @@ export function Screen({
     <ScreenFrame {...frameProps}>
       <KeyboardAvoidingView
         behavior="padding"
-        enabled={focusedOffset !== undefined}
+        enabled={scrollAnchor !== undefined}
         keyboardVerticalOffset={-bottomInset}
         style={flex.fill}
       >
         <View
           style={flex.fill}
-          onLayout={(event) =>
-            focusedOffset !== undefined && setViewportHeight(event.nativeEvent.layout.height)
-          }
+          onLayout={(event) => scrollAnchor && setViewportHeight(event.nativeEvent.layout.height)}
         >
           <ScrollView
             ref={scrollView}

@@ -7,7 +7,7 @@ import { useApp } from '@/state/app-provider';
 
 const POLL_INTERVAL_MS = 250;
 
-/** The timer's remaining time in whole seconds. It re-renders the caller once a second. */
+/** Rounded up to a whole second, so that the caller re-renders once a second. */
 export function useRemainingMs(timer: Timer): number {
   const { device } = useApp().services;
 

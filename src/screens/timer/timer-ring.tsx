@@ -15,7 +15,7 @@ import { ClocheLid } from '@/components/illustrations/cloche-illustration';
 import { Reveal } from '@/components/reveal';
 import { Sparkles } from '@/components/sparkles';
 import type { Activity } from '@/domain/activity';
-import { formatCountdown, formatDuration } from '@/domain/duration';
+import { formatCountdown } from '@/domain/duration';
 import { SECOND_MS } from '@/domain/local-time';
 import type { Timer } from '@/domain/record-schemas';
 import { useAppTheme } from '@/theme/theme';
@@ -86,11 +86,7 @@ export function TimerRing({ activity, timer, remainingMs, size }: TimerRingProps
   const countdown = formatCountdown(remainingMs);
   const fontSize = size * (countdown.length > 5 ? 0.15 : 0.2);
   return (
-    <View
-      accessible
-      role="timer"
-      aria-label={`${formatDuration(remainingMs)} left${isPaused ? ', paused' : ''}`}
-    >
+    <View accessible role="timer" aria-label={`${countdown} left${isPaused ? ', paused' : ''}`}>
       <ProgressRing fraction={remainingMs / timer.durationMs} tint={tint} size={size} />
       <View style={[StyleSheet.absoluteFill, flex.center]}>
         <ArtworkBadge subject={activity} size={size * 0.3} />

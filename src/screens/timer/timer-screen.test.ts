@@ -45,7 +45,7 @@ test('shows the instructions and counts down', async () => {
   await advanceTimers(10 * SECOND_MS);
 
   expect(screen.getByText(STARTER.instructions)).toBeOnTheScreen();
-  expect(screen.getByRole('timer')).toHaveAccessibleName('4 min 50 sec left');
+  expect(screen.getByRole('timer')).toHaveAccessibleName('4:50 left');
 });
 
 test('Pause stops the countdown, and Resume continues it', async () => {
@@ -53,11 +53,11 @@ test('Pause stops the countdown, and Resume continues it', async () => {
 
   await pressButton('Pause');
   await advanceTimers(5 * SECOND_MS);
-  expect(screen.getByRole('timer')).toHaveAccessibleName('5 min left, paused');
+  expect(screen.getByRole('timer')).toHaveAccessibleName('5:00 left, paused');
 
   await pressButton('Resume');
   await advanceTimers(5 * SECOND_MS);
-  expect(screen.getByRole('timer')).toHaveAccessibleName('4 min 55 sec left');
+  expect(screen.getByRole('timer')).toHaveAccessibleName('4:55 left');
 });
 
 test('the bar shows the remaining time after a restart, and opens the timer', async () => {
@@ -77,7 +77,7 @@ test('"Show the timer" does not restart it', async () => {
 
   await pressButtons('Close', 'Show the timer');
 
-  expect(screen.getByRole('timer')).toHaveAccessibleName(/^3 min/);
+  expect(screen.getByRole('timer')).toHaveAccessibleName(/^3:/);
 });
 
 test.each([

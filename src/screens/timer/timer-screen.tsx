@@ -82,7 +82,7 @@ function TimerActions({
 function TimerContent({ activity, timer }: TimerProps): ReactElement {
   const app = useApp();
   const isAlertEnabled = useAppState((state) => selectPreferences(state).timerAlertEnabled);
-  const { isShort } = useLayout();
+  const { isCompact } = useLayout();
   const remainingMs = useRemainingMs(timer);
   useTimerFeedback(remainingMs === 0);
 
@@ -96,15 +96,15 @@ function TimerContent({ activity, timer }: TimerProps): ReactElement {
           activity={activity}
           timer={timer}
           remainingMs={remainingMs}
-          size={isShort ? 176 : 270}
+          size={isCompact ? 176 : 270}
         />
       </View>
       <Column gap="xs" style={flex.grow}>
-        <AppText role="heading" variant={isShort ? 'heading' : 'title'} isCentered>
+        <AppText role="heading" variant={isCompact ? 'heading' : 'title'} isCentered>
           {activity.title}
         </AppText>
         {activity.instructions !== '' && (
-          <AppText variant={isShort ? 'caption' : 'body'} color="onSurfaceVariant" isCentered>
+          <AppText variant={isCompact ? 'caption' : 'body'} color="onSurfaceVariant" isCentered>
             {activity.instructions}
           </AppText>
         )}

@@ -5,11 +5,11 @@ import {
   saveOwnActivity,
   setFavourite,
 } from './activity-actions';
-import { setCurrentActivity } from './current-activity-actions';
+import { setCurrentActivity, startTimer } from './current-activity-actions';
 import { getIds } from '../../../test/support/factories';
 import { launchApp, type TestApp } from '../../../test/support/launch-app';
 import { readStoredRows } from '../../../test/support/stored-data';
-import { selectAvailableActivities } from '../selectors/activity-selectors';
+import { selectAvailableActivities, selectCurrentActivity } from '../selectors/activity-selectors';
 import { selectEligibleActivities, selectNewActivityIds } from '../selectors/menu-selectors';
 
 const INPUT = { title: 'Stretch', instructions: '', course: 'main', durationLabel: '' } as const;
@@ -106,4 +106,15 @@ test('a favourite can be removed', async () => {
   await setFavourite(app, 'core-main-01', false);
 
   expect(app.getState().records.favourites.size).toBe(0);
+});
+
+test('undoing the removal of the current activity resumes its timer', async () => {
+  const app = await launchApp();
+  await startTimer(app, app.getActivity('core-main-01'));
+  const expectedCurrent = app.selectState(selectCurrentActivity);
+  await hideActivity(app, 'core-main-01');
+
+  await app.getState().message?.undoAction?.();
+
+  expect(app.selectState(selectCurrentActivity)).toEqual(expectedCurrent);
 });

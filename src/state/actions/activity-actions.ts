@@ -1,10 +1,12 @@
-import { planCurrentActivityRemoval } from '@/domain/current-activity';
+import { getCurrentActivity, planCurrentActivityRemoval } from '@/domain/current-activity';
 import type { OwnActivityInput } from '@/domain/own-activity';
+import type { CurrentActivity } from '@/domain/record-schemas';
 import { deleteRecord, putRecord } from '@/domain/tables';
 
 import type { AppContext } from '../app-context';
 import { showMessage } from './message-actions';
 import { saveChanges } from './run-action';
+import { selectCurrentActivity } from '../selectors/activity-selectors';
 
 /** Adds the activity, or updates it if activityId exists. */
 export function saveOwnActivity(
@@ -29,16 +31,30 @@ export function deleteOwnActivity(app: AppContext, activityId: string): Promise<
 }
 
 /** Unlike restoreActivity, it does not mark the activity as new. */
-function undoHideActivity(app: AppContext, activityId: string): Promise<boolean> {
-  return saveChanges(app, () => [deleteRecord('hiddenActivities', activityId)]);
+function undoHideActivity(
+  app: AppContext,
+  activityId: string,
+  previousCurrent: CurrentActivity | null,
+): Promise<boolean> {
+  return saveChanges(app, (records, now) => {
+    const shouldResume =
+      previousCurrent?.activityId === activityId && !getCurrentActivity(records, now);
+    return [
+      deleteRecord('hiddenActivities', activityId),
+      ...(shouldResume ? [putRecord('currentActivity', previousCurrent)] : []),
+    ];
+  });
 }
 
 export async function hideActivity(app: AppContext, activityId: string): Promise<boolean> {
+  const current = selectCurrentActivity(app.store.getState());
   const isSaved = await saveChanges(app, (records, now) => [
     putRecord('hiddenActivities', { activityId, hiddenAt: now.isoTimestamp }),
     ...planCurrentActivityRemoval(records, activityId),
   ]);
-  if (isSaved) showMessage(app, 'Removed from your menu.', () => undoHideActivity(app, activityId));
+  if (isSaved) {
+    showMessage(app, 'Removed from your menu.', () => undoHideActivity(app, activityId, current));
+  }
   return isSaved;
 }
 

@@ -26,7 +26,10 @@ async function exportFile(
   // The share sheet opens outside the task, so that it does not block other actions.
   const sharing = runDatabaseTask(app, async ({ database, state, now }) =>
     createFile(state.records, await database.readAllCompletions(onProgress), now),
-  ).then((file) => app.services.files.shareTextFile(file));
+  ).then((file) => {
+    onProgress?.(1);
+    return app.services.files.shareTextFile(file);
+  });
   await reportFailure(app, 'The file couldn’t be made. Please try again.', sharing);
 }
 
@@ -65,7 +68,8 @@ export async function pickBackup(
     if (file.byteCount > MAX_BACKUP_BYTE_COUNT) return { errorCode: 'too-large' };
     onReadStart?.();
     return parseBackup(await file.readText());
-  } catch {
+  } catch (error) {
+    app.services.device.logError(error);
     return { errorCode: 'unreadable' };
   }
 }

@@ -34,7 +34,9 @@ async function recordCatalogueVersion(app: AppContext, database: Database): Prom
   if (getSingleton(records.catalogueMeta)?.version === catalogue.version) return;
   const meta = { version: catalogue.version, loadedAt: refreshTime(app).isoTimestamp };
   // A full disk must not stop the app from opening. The next launch repeats the write.
-  await database.commitChanges([putRecord('catalogueMeta', meta)]).catch(() => undefined);
+  await database
+    .commitChanges([putRecord('catalogueMeta', meta)])
+    .catch(app.services.device.logError);
 }
 
 export function loadApp(app: AppContext): Promise<void> {
@@ -51,6 +53,7 @@ export function loadApp(app: AppContext): Promise<void> {
       await recordCatalogueVersion(app, app.database);
       store.setState({ loadStatus: 'ready', message: null });
     } catch (error) {
+      services.device.logError(error);
       store.setState({ loadStatus: error instanceof NewerFormatError ? 'newer-format' : 'failed' });
       await releaseDatabase(app);
     }

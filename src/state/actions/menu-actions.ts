@@ -4,6 +4,7 @@ import type { Course } from '@/domain/course';
 import { deleteRecord, putRecord } from '@/domain/tables';
 
 import type { AppContext } from '../app-context';
+import { showMessage } from './message-actions';
 import { saveChanges } from './run-action';
 import {
   selectContextFilters,
@@ -53,7 +54,12 @@ function scrollMenuToRow(app: AppContext, predicate: (activity: Activity) => boo
 
 /** Keeps All selected. Any other course filter changes to course. */
 export function scrollMenuToActivity(app: AppContext, activityId: string, course: Course): void {
-  if (selectCourseFilter(app.store.getState()) !== null) setCourseFilter(app, course);
+  const state = app.store.getState();
+  if (state.records.hiddenActivities.has(activityId)) {
+    showMessage(app, 'You’ll find that one in Hidden items.');
+    return;
+  }
+  if (selectCourseFilter(state) !== null) setCourseFilter(app, course);
   scrollMenuToRow(app, (activity) => activity.id === activityId);
 }
 

@@ -14,16 +14,24 @@ export function dismissMessage(app: AppContext, messageId: string): void {
   if (app.store.getState().message?.id === messageId) app.store.setState({ message: null });
 }
 
-/** Resolves to null, and shows failureText, if operation rejects. */
+/** Resolves to null if operation rejects. operation must not resolve to null itself. */
+export function logFailure<Result>(
+  app: AppContext,
+  operation: Promise<Result>,
+): Promise<Result | null> {
+  return operation.catch((error: unknown) => {
+    app.services.device.logError(error);
+    return null;
+  });
+}
+
+/** As logFailure, and also shows failureText. */
 export async function reportFailure<Result>(
   app: AppContext,
   failureText: string,
   operation: Promise<Result>,
 ): Promise<Result | null> {
-  try {
-    return await operation;
-  } catch {
-    showMessage(app, failureText);
-    return null;
-  }
+  const result = await logFailure(app, operation);
+  if (result === null) showMessage(app, failureText);
+  return result;
 }

@@ -3,11 +3,12 @@ import type { NotificationKind } from '@/domain/services/notification-service';
 
 import type { AppContext } from '../app-context';
 import { refreshTime } from './device-actions';
-import { reportFailure } from './message-actions';
+import { reportFailure, showMessage } from './message-actions';
 import { saveChanges } from './run-action';
 import { selectReminderTime, selectTimerAlertTimestamp } from '../selectors/notification-selectors';
 
 const FAILURE_TEXT = 'Your phone couldn’t update that notification. Please try again.';
+const NOT_REQUESTED_TEXT = 'Notifications are off on this phone until you switch them on again.';
 
 function setPermissionDenied(app: AppContext, kind: NotificationKind): void {
   app.store.setState((state) => ({
@@ -33,10 +34,12 @@ async function scheduleOrDisable(
   kind: NotificationKind,
   schedule: () => Promise<void>,
 ): Promise<void> {
-  const hasPermission = await app.services.notifications.hasPermission();
-  if (!hasPermission) setPermissionDenied(app, kind);
+  const permission = await app.services.notifications.getPermission();
+  if (permission === 'denied') setPermissionDenied(app, kind);
+  // A restored backup can enable a notification on a phone that has never been asked.
+  if (permission === 'undetermined') showMessage(app, NOT_REQUESTED_TEXT);
   const isScheduled =
-    hasPermission && (await reportFailure(app, FAILURE_TEXT, schedule())) !== null;
+    permission === 'granted' && (await reportFailure(app, FAILURE_TEXT, schedule())) !== null;
   if (!isScheduled) await saveEnabledState(app, kind, false);
 }
 
@@ -71,8 +74,8 @@ export function reconcileTimerAlert(app: AppContext): Promise<void> {
 export function reconcileDeniedNotifications(app: AppContext): Promise<void> {
   return runNotificationTask(app, async () => {
     if (app.store.getState().deniedNotifications.length === 0) return;
-    const hasPermission = await app.services.notifications.hasPermission();
-    if (hasPermission) app.store.setState({ deniedNotifications: [] });
+    const permission = await app.services.notifications.getPermission();
+    if (permission === 'granted') app.store.setState({ deniedNotifications: [] });
   });
 }
 

@@ -1,3 +1,5 @@
+import type { Entitlement } from '@/domain/services/billing-service';
+
 import { eraseAllData } from './data-actions';
 import {
   BILLING_STATUS_TEXT,
@@ -213,4 +215,16 @@ test('each billing status has its own text', () => {
   const texts = Object.values(BILLING_STATUS_TEXT);
 
   expect(new Set(texts).size).toBe(texts.length);
+});
+
+test('a restore waits for a sign-in prompt that outlasts the query timeout', async () => {
+  const app = await launchApp();
+  const signIn = Promise.withResolvers<Entitlement>();
+  jest.spyOn(app.services.billing, 'restorePurchases').mockReturnValue(signIn.promise);
+
+  const statusPromise = restorePurchases(app);
+  await jest.advanceTimersByTimeAsync(30_000);
+  signIn.resolve({ productId: 'premium_yearly', active: true, expiresAt: null });
+
+  expect(await statusPromise).toBe('restored');
 });

@@ -3,7 +3,7 @@ import { patchProfile } from '@/domain/records';
 import type { Entitlement, Product, PurchaseStatus } from '@/domain/services/billing-service';
 
 import type { AppContext } from '../app-context';
-import { reportFailure } from './message-actions';
+import { logFailure, reportFailure } from './message-actions';
 import { runDatabaseTask } from './run-action';
 import { selectIsOnboardingDone, selectIsPremium } from '../selectors/profile-selectors';
 
@@ -16,6 +16,7 @@ export const BILLING_STATUS_TEXT: Record<BillingStatus, string> = {
   purchased: 'Premium is on. Enjoy the whole kitchen.',
   restored: 'Premium is restored. Welcome back.',
   pending: 'Waiting for approval. Premium starts by itself once the store confirms.',
+  unconfirmed: 'The store hasn’t confirmed that yet. If you paid, Premium starts once it does.',
   cancelled: 'Purchase cancelled. You haven’t been charged.',
   refused: 'The store didn’t accept the payment, so nothing has changed.',
   'nothing-to-restore': 'There’s no subscription to restore on this store account.',
@@ -24,10 +25,12 @@ export const BILLING_STATUS_TEXT: Record<BillingStatus, string> = {
 };
 
 /** Resolves to null on a rejection or a timeout. query keeps running, so a late result applies. */
-function awaitStoreQuery<Result>(query: Promise<Result>): Promise<Result | null> {
+function awaitStoreQuery<Result>(app: AppContext, query: Promise<Result>): Promise<Result | null> {
   return new Promise((resolve) => {
     const timeoutId = setTimeout(() => resolve(null), STORE_QUERY_TIMEOUT_MS);
-    void query.then(resolve, () => resolve(null)).finally(() => clearTimeout(timeoutId));
+    void logFailure(app, query)
+      .then(resolve)
+      .finally(() => clearTimeout(timeoutId));
   });
 }
 
@@ -43,7 +46,7 @@ export async function savePremiumStatus(app: AppContext, isPremium: boolean): Pr
     if (!selectIsOnboardingDone(state)) return;
     const patch = { isPremium, premiumCheckedAt: now.isoTimestamp };
     await database.commitChanges([patchProfile(state.records, patch)]);
-  }).catch(() => undefined);
+  }).catch(app.services.device.logError);
 }
 
 /** Resolves to whether the store has confirmed a subscription. */
@@ -64,7 +67,7 @@ function getGrantStatus(app: AppContext, successStatus: BillingStatus): BillingS
 /** An error keeps the last known status. */
 export async function refreshEntitlement(app: AppContext): Promise<void> {
   if (!selectIsOnboardingDone(app.store.getState())) return;
-  await awaitStoreQuery(applyEntitlement(app, app.services.billing.fetchEntitlement()));
+  await awaitStoreQuery(app, applyEntitlement(app, app.services.billing.fetchEntitlement()));
 }
 
 /** Resolves on an answer, a failure or the timeout. onProducts also receives a late answer. */
@@ -72,23 +75,24 @@ export async function loadProducts(
   app: AppContext,
   onProducts: (products: Product[]) => void,
 ): Promise<void> {
-  await awaitStoreQuery(app.services.billing.fetchProducts().then(onProducts));
+  await awaitStoreQuery(app, app.services.billing.fetchProducts().then(onProducts));
 }
 
 /** Has no timeout, because the user controls how long the payment sheet stays open. */
 export async function purchasePremium(app: AppContext, productId: string): Promise<BillingStatus> {
-  const status = await app.services.billing
-    .purchaseProduct(productId)
-    .catch((): BillingStatus => 'unavailable');
-  if (status !== 'purchased') return status;
+  const status = await logFailure(app, app.services.billing.purchaseProduct(productId));
+  if (status !== 'purchased') return status ?? 'unavailable';
   await savePremiumStatus(app, true);
   return getGrantStatus(app, 'purchased');
 }
 
 export async function restorePurchases(app: AppContext): Promise<BillingStatus> {
-  const isSubscribed = await awaitStoreQuery(
-    applyEntitlement(app, app.services.billing.restorePurchases()),
-  );
+  const { billing } = app.services;
+  let isSubscribed = await awaitStoreQuery(app, applyEntitlement(app, billing.fetchEntitlement()));
+  if (isSubscribed === false) {
+    // The store is reachable. This call has no timeout, because it can show a sign-in prompt.
+    isSubscribed = await logFailure(app, applyEntitlement(app, billing.restorePurchases()));
+  }
   if (isSubscribed === null) return 'unavailable';
   return isSubscribed ? getGrantStatus(app, 'restored') : 'nothing-to-restore';
 }

@@ -11,3 +11,13 @@ test('a successful retry removes the message of the failed save', async () => {
 
   expect(app.getState().message).toBeNull();
 });
+
+test('a failed save logs its error', async () => {
+  const app = await launchApp();
+  jest.spyOn(app.services.device, 'logError');
+  app.services.sqlite.failStatementAt(0);
+
+  await setFavourite(app, 'core-amuse-01', true);
+
+  expect(app.services.device.logError).toHaveBeenCalledWith(expect.any(Error));
+});

@@ -85,7 +85,7 @@ export const BACKUP_STATES = {
   'file-invalid-record': {
     route,
     steps: [chooseBackup({ profile: {} })],
-    text: 'has been altered',
+    text: 'missing or damaged',
   },
   'file-duplicate-record': {
     route,
