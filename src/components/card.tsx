@@ -30,8 +30,19 @@ export function CardSegment({
   );
 }
 
-export function Card(props: ViewProps): ReactElement {
-  return <CardSegment {...props} isFirst isLast />;
+/** isPadded is for content other than rows, which have their own padding. */
+export function Card({
+  isPadded,
+  children,
+}: {
+  isPadded?: boolean;
+  children: ReactNode;
+}): ReactElement {
+  return (
+    <CardSegment isFirst isLast style={isPadded && styles.padded}>
+      {children}
+    </CardSegment>
+  );
 }
 
 export function BrandCard({ children }: { children: ReactNode }): ReactElement {
@@ -45,6 +56,7 @@ const styles = StyleSheet.create({
     borderRightWidth: CARD_BORDER_WIDTH,
     overflow: 'hidden',
   },
+  padded: { paddingHorizontal: SPACING.md, paddingTop: SPACING.md, paddingBottom: SPACING.md },
   brandCard: { gap: SPACING.sm, padding: SPACING.md, borderRadius: RADII.card },
   first: {
     paddingTop: SPACING.xxs,

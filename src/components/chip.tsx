@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { getHitSlop, RADII, SPACING } from '@/theme/metrics';
+import { getHitSlop, MIN_TOUCH_SIZE, RADII, SPACING } from '@/theme/metrics';
 import { useAppTheme } from '@/theme/theme';
 
 import { AppText } from './app-text';
@@ -83,7 +83,9 @@ const styles = StyleSheet.create({
     gap: SPACING.xs,
     maxWidth: '100%',
     minHeight: CHIP_HEIGHT,
-    paddingHorizontal: SPACING.md,
+    justifyContent: 'center',
+    minWidth: MIN_TOUCH_SIZE,
+    paddingHorizontal: SPACING.sm,
     paddingVertical: SPACING.xxs,
     borderWidth: 1,
     borderRadius: RADII.sheet,

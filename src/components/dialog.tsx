@@ -18,6 +18,7 @@ import { useLayout } from '@/theme/use-layout';
 
 import { AppText } from './app-text';
 import { Column, flex } from './box';
+import { ClocheLid, type ClocheExpression } from './illustrations/cloche-illustration';
 import { Reveal } from './reveal';
 import { useAnnouncement } from './use-announcement';
 
@@ -42,15 +43,22 @@ export function DialogHost({ children }: { children: ReactNode }): ReactElement 
 type DialogProps = {
   title: string;
   text: string;
+  expression?: ClocheExpression;
   /** Handles the backdrop and Android's back button. Without it, both are ignored. */
   onDismiss?(): void;
   children: ReactNode;
 };
 
 /** Open for as long as it is mounted. */
-export function Dialog({ title, text, onDismiss, children }: DialogProps): ReactElement {
+export function Dialog({
+  title,
+  text,
+  expression = 'curious',
+  onDismiss,
+  children,
+}: DialogProps): ReactElement {
   const { colors } = useAppTheme();
-  const { contentWidth, windowHeight } = useLayout();
+  const { contentWidth, windowHeight, isCompact } = useLayout();
   const setDialogCount = use(DialogCountContext);
   useAnnouncement(title);
   useEffect(() => {
@@ -85,6 +93,11 @@ export function Dialog({ title, text, onDismiss, children }: DialogProps): React
             style={{ maxHeight: windowHeight * 0.85 }}
             contentContainerStyle={styles.content}
           >
+            {!isCompact && (
+              <Column isCentered>
+                <ClocheLid width={104} expression={expression} />
+              </Column>
+            )}
             <AppText role="heading" variant="heading" isCentered>
               {title}
             </AppText>

@@ -23,7 +23,7 @@ const LAYOUTS = {
     { x: -6, y: 18, size: 30, color: 'gold' },
     { x: 30, y: -5, size: 14, color: 'indigo' },
     { x: 101, y: 5, size: 22, color: 'pink' },
-    { x: 110, y: 80, size: 28, color: 'teal' },
+    { x: 116, y: 54, size: 28, color: 'teal' },
     { x: -11, y: 90, size: 16, color: 'red' },
   ],
 } satisfies Record<string, SparklePosition[]>;

@@ -28,6 +28,7 @@ export const TEXT_STYLES = {
   italic: createFontStyle('Fraunces_400Regular_Italic', 17, 23),
   italicSmall: createFontStyle('Fraunces_400Regular_Italic', 15, 21),
   body: createFontStyle('Figtree_500Medium', 17, 25),
+  bodySmall: createFontStyle('Figtree_500Medium', 15, 21),
   caption: createFontStyle('Figtree_500Medium', 14, 20),
   button: createFontStyle('Figtree_700Bold', 17, 22),
   label: createFontStyle('Figtree_700Bold', 16, 21),

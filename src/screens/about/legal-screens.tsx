@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { AppText } from '@/components/app-text';
 import { Column } from '@/components/box';
 import { Card } from '@/components/card';
-import { SPACING } from '@/theme/metrics';
 
 import { PRIVACY_SECTIONS, TERMS_SECTIONS, type LegalSection } from './legal-text';
 import { Screen } from '../shared/screen';
@@ -19,8 +18,8 @@ function LegalScreen({
   return (
     <Screen header={<ScreenHeader title={title} />}>
       {sections.map((section) => (
-        <Card key={section.title}>
-          <Column gap="xxs" style={{ paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm }}>
+        <Card isPadded key={section.title}>
+          <Column gap="xxs">
             <AppText role="heading" variant="subheading">
               {section.title}
             </AppText>

@@ -36,7 +36,7 @@ export function ActivityScreen(): ReactElement {
       hero={<ArtworkHero subject={activity} size={isCompact ? 72 : 180} />}
       footer={<ActivityActions activity={activity} />}
     >
-      <Row gap="xs" isCentered isWrapping>
+      <Row gap={isCompact ? 'xxs' : 'xs'} isCentered isWrapping>
         <Tag label={COURSE_LABELS[course].name} tint={COURSE_TINT_NAMES[course]} />
         {durationLabel !== '' && <Tag label={durationLabel} icon="clock" />}
         <Tag label={getSourceLabel(catalogue, activity)} />
@@ -50,7 +50,7 @@ export function ActivityScreen(): ReactElement {
           {title}
         </AppText>
         {instructions !== '' && (
-          <AppText variant="body" color="onSurfaceVariant" isCentered>
+          <AppText variant={isCompact ? 'bodySmall' : 'body'} color="onSurfaceVariant" isCentered>
             {instructions}
           </AppText>
         )}

@@ -11,7 +11,7 @@ export function ProgressDialog({
   fraction: number;
 }): ReactElement {
   return (
-    <Dialog title={title} text="A long history can take a moment.">
+    <Dialog title={title} expression="happy" text="A long history can take a moment.">
       <ProgressBar accessibilityLabel={title} fraction={fraction} />
     </Dialog>
   );

@@ -63,6 +63,7 @@ export function useRestoreFlow(): {
       return (
         <Dialog
           title="Nothing was changed"
+          expression="apologetic"
           text={ERROR_TEXT[step.errorCode]}
           onDismiss={closeDialog}
         >

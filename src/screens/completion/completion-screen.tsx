@@ -30,7 +30,7 @@ function CompletionContent({ result }: { result: CompletionResult }): ReactEleme
   const { completion, targetPack, isPackUnlocked } = result;
   // Read once, so that Undo does not change the text during the exit transition.
   const [points] = useState(useAppState(selectPoints));
-  const coinSize = isCompact ? 116 : 190;
+  const coinSize = isCompact ? 104 : 190;
   useAnnouncement(`Done. ${completion.pointsAwarded} points added, ${points} in all.`);
 
   async function undoAndLeave(): Promise<void> {

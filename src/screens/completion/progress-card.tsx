@@ -8,7 +8,6 @@ import { IconRow } from '@/components/icon-row';
 import { UnlockProgressBar } from '@/components/unlock-progress-bar';
 import type { CompletionResult } from '@/domain/completion';
 import { formatCount } from '@/domain/text';
-import { SPACING } from '@/theme/metrics';
 
 export function ProgressCard({
   result,
@@ -31,8 +30,8 @@ export function ProgressCard({
     );
   }
   return (
-    <Card>
-      <Column gap="sm" style={{ paddingHorizontal: SPACING.md, paddingVertical: SPACING.xs }}>
+    <Card isPadded>
+      <Column gap="sm">
         <Row gap="sm">
           <ArtworkBadge subject={{ packId: targetPack.id }} size={40} />
           <AppText variant="subheading" style={flex.fill}>

@@ -27,7 +27,7 @@ export function HistorySummary({ counts }: { counts: CourseCounts }): ReactEleme
         isWrapping
         style={styles.total}
       >
-        <AppText variant="numeral" color="accent">
+        <AppText variant={totalCount < 100 ? 'numeral' : 'display'} color="accent">
           {formatNumber(totalCount)}
         </AppText>
         <AppText variant="italic" color="onBrand">
@@ -55,6 +55,6 @@ export function HistorySummary({ counts }: { counts: CourseCounts }): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  total: { alignItems: 'baseline', columnGap: SPACING.xs, marginVertical: -SPACING.xxs },
+  total: { alignItems: 'baseline', columnGap: SPACING.xs, marginTop: -SPACING.xxs },
   stacked: { flexGrow: 1, flexDirection: 'column', gap: SPACING.xxs },
 });

@@ -1,8 +1,9 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { ScrollView, View, type ScrollViewInstance } from 'react-native';
+import { ScrollView, View, type LayoutRectangle, type ScrollViewInstance } from 'react-native';
 
 import { Row } from '@/components/box';
 import { ChoiceChip, RemovableChip } from '@/components/chip';
+import type { Course } from '@/domain/course';
 import { COURSE_LABELS, ENERGY_LEVEL_LABELS, LOCATION_LABELS } from '@/domain/labels';
 import { setCourseFilter, updateContextFilters } from '@/state/actions/menu-actions';
 import { useApp, useAppState } from '@/state/app-provider';
@@ -20,14 +21,17 @@ function CourseChips(): ReactElement {
   const courseFilter = useAppState(selectCourseFilter);
   const { gutter, windowWidth } = useLayout();
   const scrollView = useRef<ScrollViewInstance>(null);
-  const [scrollContentWidth, setScrollContentWidth] = useState(0);
+  const [chipCenters, setChipCenters] = useState<Partial<Record<Course, number>>>({});
 
-  // Scrolling in proportion to the selected chip's index keeps that chip in view.
-  const selectedIndex = courseFilter === null ? 0 : courses.indexOf(courseFilter) + 1;
-  const offset = (Math.max(scrollContentWidth - windowWidth, 0) * selectedIndex) / courses.length;
+  const selectedCenter = (courseFilter && chipCenters[courseFilter]) ?? 0;
+  const offset = Math.max(selectedCenter - windowWidth / 2, 0);
   useEffect(() => {
     scrollView.current?.scrollTo({ x: offset });
   }, [offset]);
+
+  function measureChip(course: Course, { x, width }: LayoutRectangle): void {
+    setChipCenters((centers) => ({ ...centers, [course]: x + width / 2 }));
+  }
 
   return (
     <ScrollView
@@ -37,20 +41,25 @@ function CourseChips(): ReactElement {
       horizontal
       scrollsToTop={false}
       showsHorizontalScrollIndicator={false}
-      onContentSizeChange={(width) => setScrollContentWidth(width)}
       contentContainerStyle={{
         gap: SPACING.xs,
         paddingHorizontal: gutter,
         paddingVertical: SPACING.xxs,
       }}
     >
-      {[null, ...courses].map((course) => (
-        <ChoiceChip
-          key={course}
-          label={course ? COURSE_LABELS[course].sectionName : 'All'}
-          isSelected={course === courseFilter}
-          onPress={() => setCourseFilter(app, course)}
-        />
+      <ChoiceChip
+        label="All"
+        isSelected={courseFilter === null}
+        onPress={() => setCourseFilter(app, null)}
+      />
+      {courses.map((course) => (
+        <View key={course} onLayout={(event) => measureChip(course, event.nativeEvent.layout)}>
+          <ChoiceChip
+            label={COURSE_LABELS[course].sectionName}
+            isSelected={course === courseFilter}
+            onPress={() => setCourseFilter(app, course)}
+          />
+        </View>
       ))}
     </ScrollView>
   );

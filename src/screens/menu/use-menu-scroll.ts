@@ -11,6 +11,9 @@ import { selectContextFilters, selectCourseFilter } from '@/state/selectors/menu
 import { findHeaderIndex, findScrollIndex, type MenuItem } from './menu-items';
 import { HEADER_ROW_HEIGHT } from '../shared/screen-header';
 
+/** A covered screen is detached, and cannot scroll until it has been attached and laid out. */
+const LAYOUT_DELAY_MS = 100;
+
 type MenuScroll = {
   listRef: RefObject<FlashListRef<MenuItem> | null>;
   /** True once the hero has scrolled away, and the compact header replaces it. */
@@ -49,8 +52,11 @@ export function useMenuScroll(items: MenuItem[]): MenuScroll {
   useFocusEffect(
     useCallback(() => {
       if (scrollTargetId === null) return;
-      scrollToIndex(findScrollIndex(items, scrollTargetId));
-      clearMenuScrollTarget(app);
+      const timeoutId = setTimeout(() => {
+        scrollToIndex(findScrollIndex(items, scrollTargetId));
+        clearMenuScrollTarget(app);
+      }, LAYOUT_DELAY_MS);
+      return () => clearTimeout(timeoutId);
     }, [app, items, scrollTargetId, scrollToIndex]),
   );
 

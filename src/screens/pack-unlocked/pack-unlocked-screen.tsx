@@ -15,6 +15,7 @@ import { scrollMenuToPack } from '@/state/actions/menu-actions';
 import { useApp, useAppState } from '@/state/app-provider';
 import { SPACING } from '@/theme/metrics';
 import { useAppTheme } from '@/theme/theme';
+import { LIGHT_TINTS } from '@/theme/tints';
 import { useLayout } from '@/theme/use-layout';
 
 import { NotFoundScreen } from '../errors/not-found-screen';
@@ -23,7 +24,7 @@ import { PackActivityList } from '../shared/pack-activity-list';
 import { Screen } from '../shared/screen';
 
 function UnlockArtwork({ packId }: { packId: string }): ReactElement {
-  const { colors, tints } = useAppTheme();
+  const { colors } = useAppTheme();
   const size = useLayout().isCompact ? 120 : 180;
   const tileStyle = {
     width: size,
@@ -31,7 +32,8 @@ function UnlockArtwork({ packId }: { packId: string }): ReactElement {
     borderWidth: size / 15,
     borderRadius: size / 3,
     borderColor: colors.brandVariant,
-    backgroundColor: tints[getPackTintName(packId)].container,
+    // The dark tints are too close to the brand background.
+    backgroundColor: LIGHT_TINTS[getPackTintName(packId)].container,
   };
   return (
     <Sparkles layout="burst">

@@ -89,7 +89,7 @@ describe('Premium', () => {
 
     await expireSubscription(services);
 
-    expect(getHeading('Three packs earned')).toBeOnTheScreen();
+    expect(getHeading('Your first three')).toBeOnTheScreen();
     expect(getButtonNames(/, Earned$/)).toEqual([
       'Fresh Air, On your menu, Earned',
       'Busy Hands, On your menu, Earned',

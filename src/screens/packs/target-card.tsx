@@ -94,8 +94,8 @@ export function TargetCard(): ReactElement {
   return (
     <BrandCard>
       <CardTitle
-        overline="Yours to keep"
-        title="Three packs earned"
+        overline="Packs to keep"
+        title="Your first three"
         subject={{ course: 'special' }}
       />
       <AppText variant="caption" color="onBrandVariant">

@@ -4,11 +4,14 @@ import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
 import { clearContextFilters } from '@/state/actions/menu-actions';
 import { useApp, useAppState } from '@/state/app-provider';
-import { selectCourseFilter, selectEligibleActivities } from '@/state/selectors/menu-selectors';
+import {
+  selectCourseFilter,
+  selectEligibleActivities,
+  selectRemainingPickCount,
+} from '@/state/selectors/menu-selectors';
 
 import { EMPTY_COURSE_TEXT, useHasVisibleActivities } from '../shared/empty-scope';
-import { openHiddenItems, openNewActivityForm } from '../shared/navigation';
-import { useClocheExpression } from '../shared/use-cloche-expression';
+import { openHiddenItems, openMenu, openNewActivityForm } from '../shared/navigation';
 import { usePickActivity } from '../shared/use-pick-activity';
 
 /** The content of Chef’s Pick while it has no activity to show. */
@@ -17,16 +20,28 @@ export function EmptyPick({ packId }: { packId: string | null }): ReactElement {
   const course = useAppState(selectCourseFilter);
   const canPick = useAppState((state) => selectEligibleActivities(state, packId).length > 0);
   const isFilteredOut = useHasVisibleActivities(course, packId);
-  const expression = useClocheExpression();
+  const hasNoPicksLeft = useAppState(selectRemainingPickCount) === 0;
   const pickActivity = usePickActivity(packId, null);
 
+  if (hasNoPicksLeft) {
+    return (
+      <EmptyState
+        isOnBrand
+        expression="asleep"
+        title="The chef is resting"
+        text="Your picks return tomorrow, and the menu is always open."
+      >
+        <Button label="Browse the menu" variant="accent" onPress={openMenu} />
+      </EmptyState>
+    );
+  }
   if (canPick) {
     return (
       <EmptyState
         isOnBrand
-        expression={expression}
+        expression="happy"
         title="Ready when you are"
-        text="There’s one small thing waiting under the lid."
+        text="One small thing is under the lid."
       >
         <Button label="Lift the cloche" variant="accent" onPress={pickActivity} />
       </EmptyState>

@@ -11,12 +11,13 @@ import { RADII, SPACING } from '@/theme/metrics';
 import { useAppTheme } from '@/theme/theme';
 import { useLayout } from '@/theme/use-layout';
 
-/** Activity Detail shows the rest of longer instructions. */
+/** Activity Detail shows the rest of longer text. */
+const MAX_TITLE_LINE_COUNT = 3;
 const MAX_INSTRUCTION_LINE_COUNT = 6;
 
 export function PickCard({ activity }: { activity: Activity }): ReactElement {
   const { colors } = useAppTheme();
-  const { isCompact } = useLayout();
+  const { isCompact, hasLargeText } = useLayout();
   const summary = joinLabels(COURSE_LABELS[activity.course].name, activity.durationLabel);
   useAnnouncement(`The chef picked: ${activity.title}. ${summary}`);
   return (
@@ -28,16 +29,21 @@ export function PickCard({ activity }: { activity: Activity }): ReactElement {
         { backgroundColor: colors.surface, padding: isCompact ? SPACING.md : SPACING.lg },
       ]}
     >
-      {!isCompact && <ArtworkBadge subject={activity} size={76} />}
-      <AppText role="heading" variant={isCompact ? 'subheading' : 'heading'} isCentered>
+      {!isCompact && <ArtworkBadge subject={activity} size={60} />}
+      <AppText
+        role="heading"
+        variant={isCompact ? 'subheading' : 'heading'}
+        isCentered
+        numberOfLines={hasLargeText ? undefined : MAX_TITLE_LINE_COUNT}
+      >
         {activity.title}
       </AppText>
       {activity.instructions !== '' && (
         <AppText
-          variant={isCompact ? 'caption' : 'body'}
+          variant={isCompact ? 'caption' : 'bodySmall'}
           color="onSurfaceVariant"
           isCentered
-          numberOfLines={MAX_INSTRUCTION_LINE_COUNT}
+          numberOfLines={hasLargeText ? undefined : MAX_INSTRUCTION_LINE_COUNT}
         >
           {activity.instructions}
         </AppText>

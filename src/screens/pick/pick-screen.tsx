@@ -41,7 +41,7 @@ function selectPickedActivity(state: AppState): Activity | undefined {
 
 function PickActions({ pick, activity }: { pick: PickResult; activity: Activity }): ReactElement {
   const app = useApp();
-  const { isCompact } = useLayout();
+  const { isCompact, hasLargeText } = useLayout();
   const filterSummary = useAppState((state) => selectFilterSummary(state, pick.packId));
   const pickActivity = usePickActivity(pick.packId, null);
 
@@ -49,7 +49,8 @@ function PickActions({ pick, activity }: { pick: PickResult; activity: Activity 
     if (await setCurrentActivity(app, activity.id)) openActivity(activity.id);
   }
 
-  const buttonStyle = isCompact ? flex.grow : ({ width: '100%' } as const);
+  const isSideBySide = isCompact && !hasLargeText;
+  const buttonStyle = isSideBySide ? flex.fill : ({ width: '100%' } as const);
   return (
     <>
       <FilterSummaryChip label={filterSummary} onPress={() => openFilters(pick.packId)} />
@@ -58,7 +59,7 @@ function PickActions({ pick, activity }: { pick: PickResult; activity: Activity 
         <Button
           label="Pick again"
           variant="brand"
-          icon="refresh"
+          icon={isSideBySide ? undefined : 'refresh'}
           onPress={pickActivity}
           style={buttonStyle}
         />

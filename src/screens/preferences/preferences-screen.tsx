@@ -10,7 +10,6 @@ import type { Hemisphere } from '@/domain/specials';
 import { setRequirementExcluded, updatePreferences } from '@/state/actions/profile-actions';
 import { useApp, useAppState } from '@/state/app-provider';
 import { selectHemisphere, selectPreferences } from '@/state/selectors/profile-selectors';
-import { SPACING } from '@/theme/metrics';
 import { REQUIREMENT_TINT_NAMES } from '@/theme/tints';
 
 import { Screen } from '../shared/screen';
@@ -45,13 +44,7 @@ export function PreferencesScreen(): ReactElement {
         </Card>
       </Section>
       <Section title="Seasons" description="Chef’s Specials follow the season where you live.">
-        <Card
-          style={{
-            paddingHorizontal: SPACING.md,
-            paddingTop: SPACING.md,
-            paddingBottom: SPACING.md,
-          }}
-        >
+        <Card isPadded>
           <ChipGroup
             label="Hemisphere"
             options={HEMISPHERE_OPTIONS}

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { Column } from '@/components/box';
@@ -35,19 +35,21 @@ export function PremiumLayout({
 }: PremiumLayoutProps): ReactElement {
   const { colors } = useAppTheme();
   const { gutter, isCompact } = useLayout();
-  const artworkSize = isCompact ? 56 : 88;
+  const artworkSize = isCompact ? 56 : 96;
   return (
     <Screen
       headerBackground="brand"
-      header={<ScreenHeader isModal buttonBackground="brandVariant" />}
       hero={
         <View style={{ marginBottom: SPACING.md }}>
+          <View style={styles.header}>
+            <ScreenHeader isModal buttonBackground="brandVariant" />
+          </View>
           <Column
             isCentered
             style={{
               backgroundColor: colors.brand,
               paddingHorizontal: gutter,
-              paddingBottom: SPACING.sm,
+              paddingVertical: SPACING.sm,
             }}
           >
             <Sparkles layout="sides">
@@ -79,3 +81,7 @@ export function PremiumLayout({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { position: 'absolute', left: 0, right: 0, zIndex: 1 },
+});

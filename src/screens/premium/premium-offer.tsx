@@ -43,9 +43,11 @@ function PurchaseActions({ product, isLoading, onRetry }: PurchaseActionsProps):
     setOperation(null);
   }
 
+  // Without products, StoreStatusCard already says that the store is unavailable.
+  const isStatusRedundant = status === 'unavailable' && !product && !isLoading;
   return (
     <Column gap="xs">
-      {status && <Notice text={BILLING_STATUS_TEXT[status]} />}
+      {status && !isStatusRedundant && <Notice text={BILLING_STATUS_TEXT[status]} />}
       <AppText variant="caption" color="onSurfaceVariant" isCentered>
         {product && `Renews at ${formatPrice(product)} until you cancel.\n`}The menu itself is
         always free.

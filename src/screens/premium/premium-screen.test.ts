@@ -75,7 +75,7 @@ describe('buying', () => {
     expect(getButton('Waiting for the store')).toBeBusy();
 
     await runExternalEvent(billing.sendDeferredResponses);
-    expect(getHeading('Welcome to the kitchen')).toBeOnTheScreen();
+    expect(getHeading('Come on in')).toBeOnTheScreen();
   });
 
   test.each([
@@ -97,7 +97,7 @@ describe('buying', () => {
     expect(screen.getByText(/^Waiting for approval/)).toBeOnTheScreen();
 
     await runExternalEvent(billing.approvePendingPurchase);
-    expect(getHeading('Welcome to the kitchen')).toBeOnTheScreen();
+    expect(getHeading('Come on in')).toBeOnTheScreen();
   });
 
   test('"Restore purchases" says when there is nothing to restore', async () => {

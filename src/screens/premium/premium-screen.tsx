@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 
 import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
+import { Card } from '@/components/card';
 import { useAnnouncement } from '@/components/use-announcement';
 import { BILLING_STATUS_TEXT, openSubscriptionManagement } from '@/state/actions/premium-actions';
 import { useApp, useAppState } from '@/state/app-provider';
@@ -21,7 +22,7 @@ function ActiveSubscription({ isNew }: { isNew: boolean }): ReactElement {
   return (
     <PremiumLayout
       expression="delighted"
-      title={isNew ? 'Welcome to the kitchen' : 'The kitchen is yours'}
+      title={isNew ? 'Come on in' : 'The kitchen is yours'}
       subtitle="with Premium"
       footer={
         <>
@@ -37,7 +38,9 @@ function ActiveSubscription({ isNew }: { isNew: boolean }): ReactElement {
       <AppText variant="body" color="onSurfaceVariant" isCentered>
         {text}
       </AppText>
-      <BenefitList />
+      <Card isPadded>
+        <BenefitList />
+      </Card>
     </PremiumLayout>
   );
 }

@@ -42,7 +42,7 @@ function EmptySearch({ hasQuery }: { hasQuery: boolean }): ReactElement {
         isSmall
         expression="curious"
         title="What do you fancy?"
-        text="Try a word like “song”, “window” or “draw”."
+        text="Try “song”, “window” or “draw”."
       />
     );
   return (

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Column, flex } from '@/components/box';
 import { SPACING } from '@/theme/metrics';
+import { useAppTheme } from '@/theme/theme';
 import { useLayout } from '@/theme/use-layout';
 
 import { BottomOverlay } from './bottom-overlay';
@@ -26,23 +27,33 @@ export function Screen({
   children,
   ...frameProps
 }: ScreenProps): ReactElement {
+  const { colors } = useAppTheme();
   const { gutter, hasLargeText } = useLayout();
   const bottomInset = useSafeAreaInsets().bottom;
   const scrollView = useRef<ScrollViewInstance>(null);
-  const [viewportHeight, setViewportHeight] = useState(0);
+  const heights = useRef({ viewport: Infinity, content: 0 });
+  const [isOverflowing, setIsOverflowing] = useState(false);
 
   useEffect(() => {
     if (scrollAnchor) scrollView.current?.scrollTo(scrollAnchor);
-  }, [scrollAnchor, viewportHeight]);
+  }, [scrollAnchor]);
 
+  function updateHeight(name: 'viewport' | 'content', height: number): void {
+    heights.current[name] = Math.round(height);
+    setIsOverflowing(heights.current.content > heights.current.viewport + SPACING.xs);
+    if (scrollAnchor && name === 'viewport') scrollView.current?.scrollTo(scrollAnchor);
+  }
+
+  const dividerColor =
+    frameProps.background === 'brand' ? colors.brandVariant : colors.outlineVariant;
   const isFooterFixed = Boolean(footer) && !hasLargeText;
   const footerView = (
     <Column
       gap="xs"
       style={{
         paddingHorizontal: gutter,
-        paddingTop: SPACING.xs,
-        paddingBottom: bottomInset + SPACING.sm,
+        paddingTop: SPACING.sm,
+        paddingBottom: Math.max(bottomInset, SPACING.xxs) + SPACING.xs,
       }}
     >
       {footer}
@@ -57,21 +68,27 @@ export function Screen({
         keyboardVerticalOffset={-bottomInset}
         style={flex.fill}
       >
-        <View
-          style={flex.fill}
-          onLayout={(event) => scrollAnchor && setViewportHeight(event.nativeEvent.layout.height)}
-        >
+        <View style={flex.fill}>
           <ScrollView
             ref={scrollView}
             bounces={!hero}
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={flex.grow}
+            onLayout={(event) => updateHeight('viewport', event.nativeEvent.layout.height)}
+            onContentSizeChange={(_width, height) => updateHeight('content', height)}
           >
             {hero}
             <Column
               gap="md"
-              style={[flex.grow, { paddingHorizontal: gutter, paddingBottom: SPACING.xs }]}
+              style={[
+                flex.grow,
+                {
+                  paddingHorizontal: gutter,
+                  paddingTop: hero ? 0 : SPACING.xxs,
+                  paddingBottom: SPACING.xs,
+                },
+              ]}
             >
               {children}
             </Column>
@@ -79,7 +96,13 @@ export function Screen({
           </ScrollView>
           <BottomOverlay bottomInset={isFooterFixed ? 0 : bottomInset} />
         </View>
-        {isFooterFixed && footerView}
+        {isFooterFixed && (
+          <View
+            style={{ borderTopWidth: 1, borderColor: isOverflowing ? dividerColor : 'transparent' }}
+          >
+            {footerView}
+          </View>
+        )}
       </KeyboardAvoidingView>
     </ScreenFrame>
   );

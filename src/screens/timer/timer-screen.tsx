@@ -49,6 +49,7 @@ function TimerActions({
 
   return (
     <>
+      <PermissionNotice kind="timer" />
       <AppText variant="caption" color="onSurfaceVariant" isCentered>
         {hasEnded
           ? 'That’s the time. Finish or carry on.'
@@ -96,7 +97,7 @@ function TimerContent({ activity, timer }: TimerProps): ReactElement {
           activity={activity}
           timer={timer}
           remainingMs={remainingMs}
-          size={isCompact ? 176 : 270}
+          size={isCompact ? 160 : 264}
         />
       </View>
       <Column gap="xs" style={flex.grow}>
@@ -104,12 +105,15 @@ function TimerContent({ activity, timer }: TimerProps): ReactElement {
           {activity.title}
         </AppText>
         {activity.instructions !== '' && (
-          <AppText variant={isCompact ? 'caption' : 'body'} color="onSurfaceVariant" isCentered>
+          <AppText
+            variant={isCompact ? 'caption' : 'bodySmall'}
+            color="onSurfaceVariant"
+            isCentered
+          >
             {activity.instructions}
           </AppText>
         )}
       </Column>
-      <PermissionNotice kind="timer" />
       <Card>
         <SwitchRow
           title="Notify me at the end"

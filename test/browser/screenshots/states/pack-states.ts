@@ -7,9 +7,9 @@ const UNLOCK = { ...COMPLETED_ACTIVITY, steps: ['Done', 'See what you’ve earne
 export const PACK_STATES = {
   regular: { route, text: 'Next to unlock', hasEnd: true },
   'target-message': { route, steps: [/^Slow Mornings, Locked/], text: 'is up next' },
-  'free-limit': { scenario: 'free-limit', route, text: 'Three packs earned', hasEnd: true },
+  'free-limit': { scenario: 'free-limit', route, text: 'Your first three', hasEnd: true },
   premium: { scenario: 'premium', route, text: 'Next star to earn' },
-  lapsed: { scenario: 'lapsed', route, text: 'Yours to keep' },
+  lapsed: { scenario: 'lapsed', route, text: 'Packs to keep' },
   'all-earned': { scenario: 'all-packs', route, text: 'The full set' },
   'with-hidden-pack': { scenario: 'empty-course', route, text: 'Off the menu' },
 
