@@ -35,18 +35,16 @@ export function Sparkles({ layout, children }: SparklesProps): ReactElement {
     <View>
       {children}
       {/* Yoga resolves percentage offsets correctly only in a parent of definite size. */}
-      <View style={styles.overlay}>
+      <Reveal effect="pop" delayMs={200} style={styles.overlay}>
         {LAYOUTS[layout].map(({ x, y, size, color }, index) => (
-          <Reveal
+          <View
             key={index}
-            effect="pop"
-            delayMs={200 + index * 60}
             style={{ position: 'absolute', left: `${x}%`, top: `${y}%`, margin: -size / 2 }}
           >
             <Sparkle size={size} color={VIVID_COLORS[color]} />
-          </Reveal>
+          </View>
         ))}
-      </View>
+      </Reveal>
     </View>
   );
 }

@@ -30,6 +30,7 @@ export function createTextSchema(minLength: number, maxLength: number): v.Generi
   return v.pipe(
     v.string(),
     v.minLength(minLength),
-    v.check((text) => countCodePoints(text) <= maxLength),
+    // length counts UTF-16 units, so it is a cheap upper bound on the code points.
+    v.check((text) => text.length <= maxLength || countCodePoints(text) <= maxLength),
   );
 }

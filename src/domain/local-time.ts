@@ -45,3 +45,9 @@ export function isWithinDuration(
 ): boolean {
   return Math.abs(now.timestamp - Date.parse(isoTimestamp)) < durationMs;
 }
+
+/** A chronological comparator. Stored timestamps sort as strings, so nothing is parsed. */
+export function compareIsoTimestamps(first: string, second: string): number {
+  if (first === second) return 0;
+  return first < second ? -1 : 1;
+}

@@ -1,6 +1,12 @@
 import type { Activity } from './activity';
 import type { Course } from './course';
-import { DAY_MS, getEpochDay, isWithinDuration, type LocalTime } from './local-time';
+import {
+  compareIsoTimestamps,
+  DAY_MS,
+  getEpochDay,
+  isWithinDuration,
+  type LocalTime,
+} from './local-time';
 import type { Records } from './records';
 
 const COLLAPSED_ROW_COUNT = 5;
@@ -36,7 +42,7 @@ export function getNewActivityIds(
   ];
   const recentEvents = events
     .filter((event) => isWithinDuration(event.time, now, DAY_MS))
-    .sort((first, second) => Date.parse(second.time) - Date.parse(first.time));
+    .sort((first, second) => compareIsoTimestamps(second.time, first.time));
   return [...new Set(recentEvents.map((event) => event.id))];
 }
 

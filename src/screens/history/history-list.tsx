@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { CardSegment } from '@/components/card';
 import { Section } from '@/components/section';
+import { VirtualList } from '@/components/virtual-list';
 import type { Completion } from '@/domain/record-schemas';
 import { formatRelativeDate } from '@/domain/time-labels';
 import { useAppState } from '@/state/app-provider';
@@ -43,7 +43,7 @@ export function HistoryList({ history, onEndReached }: HistoryListProps): ReactE
   const padding = useTabContentPadding();
   const [openCompletionId, setOpenCompletionId] = useState<string | null>(null);
   return (
-    <FlashList
+    <VirtualList
       aria-label="Completed activities"
       data={getHistoryItems(history.completions)}
       keyExtractor={(item) =>
@@ -66,7 +66,6 @@ export function HistoryList({ history, onEndReached }: HistoryListProps): ReactE
       ListHeaderComponent={<HistorySummary counts={history.counts} />}
       onEndReached={onEndReached}
       onEndReachedThreshold={2}
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={padding}
     />
   );

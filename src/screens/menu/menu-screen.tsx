@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { VirtualList } from '@/components/virtual-list';
 import type { Course } from '@/domain/course';
 import { setCourseExpanded } from '@/state/actions/menu-actions';
 import { useApp, useAppState } from '@/state/app-provider';
@@ -43,7 +43,7 @@ export function MenuScreen(): ReactElement {
       floatingButton={isScrolled && <FloatingPickButton />}
     >
       {isScrolled && <CompactMenuHeader />}
-      <FlashList
+      <VirtualList
         ref={listRef}
         aria-label="Activities"
         data={items}
@@ -64,7 +64,6 @@ export function MenuScreen(): ReactElement {
             </View>
           </View>
         }
-        maintainVisibleContentPosition={{ disabled: true }}
         bounces={isScrolled}
         onScroll={trackScroll}
         scrollEventThrottle={16}

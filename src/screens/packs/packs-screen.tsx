@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { VirtualList } from '@/components/virtual-list';
 import { useAppState } from '@/state/app-provider';
 import { SPACING } from '@/theme/metrics';
 import { useLayout } from '@/theme/use-layout';
@@ -28,7 +28,7 @@ export function PacksScreen(): ReactElement {
         </TabHeader>
       }
     >
-      <FlashList
+      <VirtualList
         data={packs}
         numColumns={columnCount}
         keyExtractor={(pack) => pack.id}
@@ -42,7 +42,6 @@ export function PacksScreen(): ReactElement {
             <TargetCard />
           </View>
         }
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{
           paddingHorizontal: paddingHorizontal - CELL_PADDING,
           paddingBottom,

@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useFocusEffect } from 'expo-router';
 import {
   useCallback,
@@ -19,6 +19,7 @@ import { EmptyState } from '@/components/empty-state';
 import { IconButton } from '@/components/icon-button';
 import { Input } from '@/components/text-field';
 import { useAnnouncement } from '@/components/use-announcement';
+import { VirtualList } from '@/components/virtual-list';
 import type { Activity } from '@/domain/activity';
 import { searchActivities } from '@/domain/search';
 import { formatCount, normalizeText } from '@/domain/text';
@@ -34,6 +35,9 @@ import { ScreenFrame } from '../shared/screen-frame';
 import { HeaderRow } from '../shared/screen-header';
 
 const TYPING_PAUSE_MS = 700;
+
+/** Below the default, because the next keystroke discards the rows drawn ahead. */
+const DRAW_DISTANCE = 60;
 
 function EmptySearch({ hasQuery }: { hasQuery: boolean }): ReactElement {
   if (!hasQuery)
@@ -71,9 +75,10 @@ function SearchResults({ query }: { query: string }): ReactElement {
   }, [query]);
 
   return (
-    <FlashList
+    <VirtualList
       ref={list}
       data={results}
+      drawDistance={DRAW_DISTANCE}
       keyExtractor={(activity) => activity.id}
       renderItem={({ item, index }) => (
         <CardSegment isFirst={index === 0} isLast={index === results.length - 1}>
@@ -90,7 +95,6 @@ function SearchResults({ query }: { query: string }): ReactElement {
       ListEmptyComponent={<EmptySearch hasQuery={query !== ''} />}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingHorizontal: gutter, paddingBottom: bottomInset + SPACING.md }}
     />
   );

@@ -1,6 +1,7 @@
 import type { Activity } from '@/domain/activity';
 import { getAvailableActivities, getVisibleActivities } from '@/domain/availability';
 import { getCurrentActivity } from '@/domain/current-activity';
+import { compareIsoTimestamps } from '@/domain/local-time';
 import { toActivity } from '@/domain/own-activity';
 import type { CurrentActivity } from '@/domain/record-schemas';
 import { getSeasonalMonth } from '@/domain/specials';
@@ -13,7 +14,7 @@ import { selectHemisphere, selectIsPremium, selectPreferences } from './profile-
 /** Newest first. */
 const selectOwnActivities = createSelector([(state) => state.records.ownActivities], (table) =>
   [...table.values()]
-    .sort((first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt))
+    .sort((first, second) => compareIsoTimestamps(second.createdAt, first.createdAt))
     .map(toActivity),
 );
 
