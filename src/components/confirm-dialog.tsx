@@ -9,17 +9,19 @@ type ConfirmDialogProps = {
   text: string;
   confirmLabel: string;
   cancelLabel: string;
+  /** Defaults to true. */
+  isDestructive?: boolean;
   onConfirm: PressHandler;
   /** Called on cancel, and also before onConfirm. */
   onClose(): void;
 };
 
-/** Asks before a destructive action. */
 export function ConfirmDialog({
   title,
   text,
   confirmLabel,
   cancelLabel,
+  isDestructive = true,
   onConfirm,
   onClose,
 }: ConfirmDialogProps): ReactElement {
@@ -30,7 +32,11 @@ export function ConfirmDialog({
 
   return (
     <Dialog title={title} text={text} onDismiss={onClose}>
-      <Button label={confirmLabel} variant="danger" onPress={confirmAction} />
+      <Button
+        label={confirmLabel}
+        variant={isDestructive ? 'danger' : 'primary'}
+        onPress={confirmAction}
+      />
       <Button label={cancelLabel} variant="secondary" onPress={onClose} />
     </Dialog>
   );

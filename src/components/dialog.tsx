@@ -86,28 +86,28 @@ export function Dialog({
             { width: Math.min(contentWidth, MAX_DIALOG_WIDTH), backgroundColor: colors.surface },
           ]}
         >
-          <ScrollView
+          <View
             role="alertdialog"
             aria-label={title}
-            bounces={false}
-            style={{ maxHeight: windowHeight * 0.85 }}
-            contentContainerStyle={styles.content}
+            style={{ maxHeight: windowHeight * 0.88, padding: isCompact ? SPACING.md : SPACING.xl }}
           >
-            {!isCompact && (
-              <Column isCentered>
-                <ClocheLid width={104} expression={expression} />
-              </Column>
-            )}
-            <AppText role="heading" variant="heading" isCentered>
-              {title}
-            </AppText>
-            <AppText variant="body" color="onSurfaceVariant" isCentered>
-              {text}
-            </AppText>
+            <ScrollView bounces={false} persistentScrollbar contentContainerStyle={styles.content}>
+              {!isCompact && (
+                <Column isCentered>
+                  <ClocheLid width={104} expression={expression} />
+                </Column>
+              )}
+              <AppText role="heading" variant="heading" isCentered>
+                {title}
+              </AppText>
+              <AppText variant="body" color="onSurfaceVariant" isCentered>
+                {text}
+              </AppText>
+            </ScrollView>
             <Column gap="xs" style={styles.actions}>
               {children}
             </Column>
-          </ScrollView>
+          </View>
         </Modal>
       </Reveal>
     </Portal>
@@ -116,6 +116,6 @@ export function Dialog({
 
 const styles = StyleSheet.create({
   dialog: { alignSelf: 'center', borderRadius: RADII.sheet },
-  content: { gap: SPACING.xs, padding: SPACING.xl },
-  actions: { marginTop: SPACING.sm },
+  content: { gap: SPACING.xs },
+  actions: { marginTop: SPACING.md },
 });

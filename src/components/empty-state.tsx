@@ -30,10 +30,11 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactElement {
   const { colors, tints } = useAppTheme();
-  const { isCompact } = useLayout();
-  const size = isSmall || isCompact ? 128 : 220;
+  const { isCompact, hasLargeText, artworkScale } = useLayout();
+  const compactSize = hasLargeText ? 80 : 128;
+  const size = isSmall || isCompact ? compactSize : 220 * artworkScale;
   return (
-    <Column gap="lg" isCentered style={styles.container}>
+    <Column gap={hasLargeText ? 'xs' : 'lg'} isCentered style={styles.container}>
       <Circle size={size} color={isOnBrand ? colors.brandVariant : tints.teal.container}>
         <ClocheIllustration width={size * 0.78} expression={expression} />
       </Circle>

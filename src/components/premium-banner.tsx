@@ -29,7 +29,7 @@ export function PremiumBanner({
   onPress,
 }: PremiumBannerProps): ReactElement {
   const { colors, tints } = useAppTheme();
-  const { hasLargeText } = useLayout();
+  const { isNarrow } = useLayout();
   const backgroundColor = tint ? tints[tint].container : colors.brand;
   return (
     <Touchable
@@ -37,7 +37,7 @@ export function PremiumBanner({
       onPress={onPress}
       style={[flex.row, styles.banner, { backgroundColor }]}
     >
-      {!hasLargeText && <CourseIllustration course="special" size={48} />}
+      {!isNarrow && <CourseIllustration course="special" size={48} />}
       <View style={flex.fill}>
         <AppText variant="subheading" color={tint ? 'onSurface' : 'onBrand'}>
           {title}

@@ -5,6 +5,7 @@ import { countCodePoints, normalizeText } from '@/domain/text';
 import { RADII, SPACING } from '@/theme/metrics';
 import { useAppTheme } from '@/theme/theme';
 import { getMaxFontScale, TEXT_STYLES } from '@/theme/typography';
+import { useLayout } from '@/theme/use-layout';
 
 import { AppText } from './app-text';
 import { Column, Row } from './box';
@@ -19,6 +20,7 @@ type InputProps = TextInputProps & {
 
 export function Input({ hasError, onFocus, style, ...inputProps }: InputProps): ReactElement {
   const { colors } = useAppTheme();
+  const { hasLargeText } = useLayout();
   const [isFocused, setIsFocused] = useState(false);
   const validBorderColor = isFocused ? colors.primary : colors.outline;
   const borderColor = hasError ? colors.error : validBorderColor;
@@ -35,7 +37,7 @@ export function Input({ hasError, onFocus, style, ...inputProps }: InputProps): 
       onBlur={() => setIsFocused(false)}
       style={[
         styles.input,
-        inputProps.multiline && styles.multiline,
+        inputProps.multiline && [styles.multiline, { minHeight: hasLargeText ? 120 : 88 }],
         { color: colors.onSurface, backgroundColor: colors.surface, borderColor },
         { outlineColor: borderColor, outlineWidth: isFocused ? 1 : 0 },
         style,
@@ -65,25 +67,27 @@ export function TextField({
   onFocus,
   ...inputProps
 }: TextFieldProps): ReactElement {
-  const offset = useRef(0);
+  const offset = useRef<number | null>(null);
   const length = countCodePoints(normalizeText(inputProps.value));
   const message = error ?? warning;
+
+  function updateOffset(y: number): void {
+    // autoFocus fires before the first layout, when the offset is unknown.
+    if (offset.current === null && inputProps.autoFocus) onFocus(y);
+    offset.current = y;
+  }
+
   return (
-    <Column
-      gap="xs"
-      onLayout={(event) => {
-        offset.current = event.nativeEvent.layout.y;
-      }}
-    >
+    <Column gap="xs" onLayout={(event) => updateOffset(event.nativeEvent.layout.y)}>
       <FieldLabel label={label} isOptional={isOptional} />
       <Input
         {...inputProps}
         aria-label={label}
         accessibilityHint={message}
         hasError={error !== undefined}
-        onFocus={() => onFocus(offset.current)}
+        onFocus={() => offset.current !== null && onFocus(offset.current)}
       />
-      <Row gap="sm">
+      <Row gap="xs" isWrapping>
         {message && <FieldMessage text={message} isError={error !== undefined} />}
         <AppText
           variant="caption"
@@ -111,6 +115,6 @@ const styles = StyleSheet.create({
     borderRadius: RADII.input,
     outlineStyle: 'solid',
   },
-  multiline: { minHeight: 72, maxHeight: 140, textAlignVertical: 'top' },
+  multiline: { maxHeight: 140, textAlignVertical: 'top' },
   counter: { marginStart: 'auto', flexShrink: 0 },
 });

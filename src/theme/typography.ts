@@ -38,6 +38,9 @@ export const TEXT_STYLES = {
 
 export type TextVariant = keyof typeof TEXT_STYLES;
 
+/** The limit for text in a fixed bar, which would otherwise leave no height for the content. */
+export const MAX_BAR_FONT_SCALE = 1.3;
+
 /** Body text can exceed 200%. Headings scale less, so that one word still fits a 320 dp line. */
 const MAX_SCALED_FONT_SIZE = 40;
 

@@ -8,11 +8,13 @@ type Layout = {
   contentWidth: number;
   /** The horizontal padding that centres a column of contentWidth. */
   gutter: number;
+  /** The factor by which a screen's main illustration grows on a tablet. */
+  artworkScale: number;
   /** True if illustrations must shrink to leave height for the text. */
   isCompact: boolean;
   /** True if a row has too little width for its optional decoration. */
   isNarrow: boolean;
-  /** True if rows must stack and footers must scroll. */
+  /** True if rows must stack and secondary actions must scroll. */
   hasLargeText: boolean;
 };
 
@@ -26,6 +28,7 @@ export function useLayout(): Layout {
     windowHeight: height,
     contentWidth: width - 2 * gutter,
     gutter,
+    artworkScale: width >= MAX_CONTENT_WIDTH && height >= 1100 ? 1.6 : 1,
     isCompact: height < 740 || hasLargeText,
     isNarrow: isSmallPhone || hasLargeText,
     hasLargeText,

@@ -67,7 +67,7 @@ test('restores a downloaded backup on a fresh install', async ({ page }) => {
 
   await page.goto('/');
   await chooseBackupFile(page, backupPath);
-  await tapControls(page, 'Replace and restore');
+  await tapControls(page, 'Restore it');
 
   await expect(getControl(page, '80 points')).toBeVisible();
 });

@@ -47,7 +47,7 @@ function ActivityForm({ editedActivity, initialCourse }: ActivityFormProps): Rea
     <Screen
       header={<ScreenHeader isModal title={editedActivity ? 'Edit your own' : 'Add your own'} />}
       scrollAnchor={scrollAnchor}
-      footer={<Button label="Save" onPress={saveOrFocusError} />}
+      primaryAction={<Button label="Save" onPress={saveOrFocusError} />}
     >
       <TextField
         ref={titleInput}

@@ -11,7 +11,6 @@ import { useApp, useAppState } from '@/state/app-provider';
 import { selectCurrentActivity } from '@/state/selectors/activity-selectors';
 
 import { goBack } from '../shared/navigation';
-import { useCompleteActivity } from '../shared/use-complete-activity';
 
 /** Eight, eleven and eighteen are the duration amounts that take "an". */
 const VOWEL_SOUND_PREFIX = /^(8|11|18) /;
@@ -25,7 +24,6 @@ export function ActivityActions({ activity }: { activity: Activity }): ReactElem
   const app = useApp();
   const current = useAppState(selectCurrentActivity);
   const isHidden = useAppState((state) => state.records.hiddenActivities.has(activity.id));
-  const completeActivity = useCompleteActivity(activity);
   const isCurrent = current?.activityId === activity.id;
   const hasTimer = isCurrent && current.timer !== null;
 
@@ -43,7 +41,6 @@ export function ActivityActions({ activity }: { activity: Activity }): ReactElem
 
   return (
     <>
-      <Button label="Done" icon="check" onPress={completeActivity} />
       <Button
         label={hasTimer ? 'Show the timer' : getStartTimerLabel(activity)}
         variant="secondary"

@@ -70,7 +70,7 @@ test('a restore from Onboarding opens the restored Menu', async () => {
   await renderWithBackup();
   await pressButtons('Back', 'Erase all data', 'Erase everything');
 
-  await pressButtons('Restore a backup', 'Replace and restore');
+  await pressButtons('Restore a backup', 'Restore it');
 
   expect(screen.getByLabelText('30 points')).toBeOnTheScreen();
   expect(screen.getByText('Your backup is restored.')).toBeOnTheScreen();

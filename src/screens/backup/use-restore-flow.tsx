@@ -8,7 +8,8 @@ import type { BackupErrorCode, BackupParseResult } from '@/domain/backup/parse-b
 import { formatCount } from '@/domain/text';
 import { formatFullDate } from '@/domain/time-labels';
 import { pickBackup, restoreBackup } from '@/state/actions/data-actions';
-import { useApp } from '@/state/app-provider';
+import { useApp, useAppState } from '@/state/app-provider';
+import { selectIsOnboardingDone } from '@/state/selectors/profile-selectors';
 
 import { ProgressDialog } from './progress-dialog';
 
@@ -23,6 +24,8 @@ const ERROR_TEXT: Record<BackupErrorCode, string> = {
   'duplicate-record': 'That backup lists the same entry twice.',
   'points-mismatch': 'The points in that backup don’t match its history.',
 };
+
+const REPLACEMENT_WARNING = '\n\nIt replaces everything now in the app.';
 
 type RestoreStep = BackupParseResult | { title: string; fraction: number } | null;
 
@@ -41,6 +44,7 @@ export function useRestoreFlow(): {
   restoreDialog: ReactElement | null;
 } {
   const app = useApp();
+  const hasData = useAppState(selectIsOnboardingDone);
   const [step, setStep] = useState<RestoreStep>(null);
   const closeDialog = (): void => setStep(null);
 
@@ -75,8 +79,9 @@ export function useRestoreFlow(): {
     return (
       <ConfirmDialog
         title="Restore this backup?"
-        text={`${formatBackupSummary(step.backup)}\n\nIt replaces everything now in the app.`}
-        confirmLabel="Replace and restore"
+        text={formatBackupSummary(step.backup) + (hasData ? REPLACEMENT_WARNING : '')}
+        isDestructive={hasData}
+        confirmLabel={hasData ? 'Replace and restore' : 'Restore it'}
         cancelLabel="Cancel"
         onConfirm={() => replaceData(step.backup)}
         onClose={closeDialog}

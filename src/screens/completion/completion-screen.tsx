@@ -25,12 +25,12 @@ import { useUndoCompletion } from '../shared/use-undo-completion';
 
 function CompletionContent({ result }: { result: CompletionResult }): ReactElement {
   const { tints } = useAppTheme();
-  const { isCompact } = useLayout();
+  const { isCompact, artworkScale } = useLayout();
   const undoCompletion = useUndoCompletion();
   const { completion, targetPack, isPackUnlocked } = result;
   // Read once, so that Undo does not change the text during the exit transition.
   const [points] = useState(useAppState(selectPoints));
-  const coinSize = isCompact ? 104 : 190;
+  const coinSize = isCompact ? 104 : 190 * artworkScale;
   useAnnouncement(`Done. ${completion.pointsAwarded} points added, ${points} in all.`);
 
   async function undoAndLeave(): Promise<void> {
@@ -39,21 +39,19 @@ function CompletionContent({ result }: { result: CompletionResult }): ReactEleme
 
   return (
     <Screen
-      footer={
-        <>
-          {isPackUnlocked && targetPack ? (
-            <Button
-              label="See what you’ve earned"
-              variant="accent"
-              icon="star"
-              onPress={() => router.replace(`/unlocked/${targetPack.id}`)}
-            />
-          ) : (
-            <Button label="Back to the menu" onPress={openMenu} />
-          )}
-          <Button label="Undo" variant="text" onPress={undoAndLeave} />
-        </>
+      primaryAction={
+        isPackUnlocked && targetPack ? (
+          <Button
+            label="See what you’ve earned"
+            variant="accent"
+            icon="star"
+            onPress={() => router.replace(`/unlocked/${targetPack.id}`)}
+          />
+        ) : (
+          <Button label="Back to the menu" onPress={openMenu} />
+        )
       }
+      secondaryActions={<Button label="Undo" variant="text" onPress={undoAndLeave} />}
     >
       <Column
         gap={isCompact ? 'sm' : 'xl'}

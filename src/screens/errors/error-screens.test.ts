@@ -41,18 +41,18 @@ describe('a database that does not open', () => {
     expect(sqlite.shareDatabaseFile).toHaveBeenCalledTimes(1);
   });
 
-  test('"Start again" erases nothing until it is confirmed', async () => {
+  test('starting again erases nothing until it is confirmed', async () => {
     await renderLoadError();
 
-    await pressButtons('Start again', 'Keep my data', 'Retry');
+    await pressButtons('Erase and start again', 'Keep my data', 'Retry');
 
     expect(screen.getByLabelText('30 points')).toBeOnTheScreen();
   });
 
-  test('a confirmed "Start again" opens Onboarding', async () => {
+  test('starting again opens Onboarding', async () => {
     await renderLoadError();
 
-    await pressButtons('Start again', 'Erase and start again');
+    await pressButtons('Erase and start again', 'Erase everything');
 
     expect(getButton('Skip')).toBeOnTheScreen();
   });

@@ -14,16 +14,20 @@ export function LoadErrorScreen(): ReactElement {
   const [isConfirmingReset, setIsConfirmingReset] = useState(false);
   return (
     <Screen
-      footer={
+      primaryAction={<Button label="Retry" onPress={() => retryLoad(app)} />}
+      secondaryActions={
         <>
-          <Button label="Retry" onPress={() => retryLoad(app)} />
           <Button
             label="Save a copy of my data"
             variant="secondary"
             icon="share"
             onPress={() => shareDatabaseFile(app)}
           />
-          <Button label="Start again" variant="text" onPress={() => setIsConfirmingReset(true)} />
+          <Button
+            label="Erase and start again"
+            variant="text"
+            onPress={() => setIsConfirmingReset(true)}
+          />
         </>
       }
     >
@@ -40,7 +44,7 @@ export function LoadErrorScreen(): ReactElement {
         <ConfirmDialog
           title="Start again?"
           text="This erases your points, history and own activities for good. If you have a backup, you can restore it afterwards."
-          confirmLabel="Erase and start again"
+          confirmLabel="Erase everything"
           cancelLabel="Keep my data"
           onConfirm={() => resetDatabase(app)}
           onClose={() => setIsConfirmingReset(false)}

@@ -6,6 +6,7 @@ import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
 import { ChipGroup } from '@/components/chip-group';
 import { ClocheIllustration } from '@/components/illustrations/cloche-illustration';
+import { SupportingText } from '@/components/supporting-text';
 import { useAnnouncement } from '@/components/use-announcement';
 import { LOCATIONS } from '@/domain/activity';
 import { hasContextFilter } from '@/domain/activity-filter';
@@ -50,13 +51,13 @@ function showPickScreen(): void {
 
 function FiltersHero(): ReactElement {
   const { colors } = useAppTheme();
-  const { isCompact } = useLayout();
+  const { isCompact, artworkScale } = useLayout();
   const expression = useClocheExpression();
   return (
     <View style={{ backgroundColor: colors.brand }}>
       {!isCompact && (
         <View style={styles.cloche}>
-          <ClocheIllustration width={170} expression={expression} />
+          <ClocheIllustration width={180 * artworkScale} expression={expression} />
         </View>
       )}
       <View style={[styles.sheetEdge, { backgroundColor: colors.background }]} />
@@ -91,11 +92,9 @@ export function FiltersScreen(): ReactElement {
       headerBackground="brand"
       header={<PickHeader />}
       hero={<FiltersHero />}
-      footer={
+      primaryAction={
         <>
-          <AppText variant="caption" color="onSurfaceVariant" isCentered>
-            {matchText}
-          </AppText>
+          <SupportingText text={matchText} />
           {matchCount === 0 && hasFilter ? (
             <Button label="Clear filters" onPress={clearFilters} />
           ) : (

@@ -13,7 +13,7 @@ import { SPACING } from '@/theme/metrics';
 import { useLayout } from '@/theme/use-layout';
 
 export function HistorySummary({ counts }: { counts: CourseCounts }): ReactElement {
-  const { isNarrow } = useLayout();
+  const { isNarrow, hasLargeText } = useLayout();
   const totalCount = getTotalCount(counts);
   const caption = `small ${totalCount === 1 ? 'thing' : 'things'} enjoyed`;
   const courses = COURSES.filter((course) => course !== 'special' || counts.special > 0);
@@ -41,7 +41,7 @@ export function HistorySummary({ counts }: { counts: CourseCounts }): ReactEleme
             accessible
             aria-label={`${COURSE_LABELS[course].sectionName}: ${counts[course]}`}
             gap="xs"
-            style={isStacked ? styles.stacked : flex.grow}
+            style={[isStacked ? styles.stacked : flex.grow, hasLargeText && styles.halfWidth]}
           >
             <ArtworkBadge subject={{ course }} size={38} />
             <AppText variant="label" color="onBrand">
@@ -56,5 +56,6 @@ export function HistorySummary({ counts }: { counts: CourseCounts }): ReactEleme
 
 const styles = StyleSheet.create({
   total: { alignItems: 'baseline', columnGap: SPACING.xs, marginTop: -SPACING.xxs },
+  halfWidth: { flexBasis: '40%' },
   stacked: { flexGrow: 1, flexDirection: 'column', gap: SPACING.xxs },
 });

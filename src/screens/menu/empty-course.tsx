@@ -10,6 +10,7 @@ import { clearContextFilters } from '@/state/actions/menu-actions';
 import { useApp } from '@/state/app-provider';
 import { SPACING } from '@/theme/metrics';
 import { useAppTheme } from '@/theme/theme';
+import { useLayout } from '@/theme/use-layout';
 
 import { EMPTY_COURSE_TEXT, useHasVisibleActivities } from '../shared/empty-scope';
 import { openHiddenItems, openNewActivityForm } from '../shared/navigation';
@@ -17,12 +18,15 @@ import { openHiddenItems, openNewActivityForm } from '../shared/navigation';
 export function EmptyCourse({ course }: { course: Course }): ReactElement {
   const app = useApp();
   const { tints } = useAppTheme();
+  const { isCompact } = useLayout();
   const isFilteredOut = useHasVisibleActivities(course, null);
   return (
     <Column gap="sm" isCentered style={{ padding: SPACING.md }}>
-      <Circle size={96} color={tints.teal.container}>
-        <ClocheIllustration width={76} expression="curious" />
-      </Circle>
+      {!isCompact && (
+        <Circle size={96} color={tints.teal.container}>
+          <ClocheIllustration width={76} expression="curious" />
+        </Circle>
+      )}
       <AppText variant="body" color="onSurfaceVariant" isCentered>
         {isFilteredOut ? 'Nothing on this course fits your filters.' : EMPTY_COURSE_TEXT}
       </AppText>

@@ -1,7 +1,6 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ComponentProps, type ReactElement } from 'react';
 import { ScrollView, View, type LayoutRectangle, type ScrollViewInstance } from 'react-native';
 
-import { Row } from '@/components/box';
 import { ChoiceChip, RemovableChip } from '@/components/chip';
 import type { Course } from '@/domain/course';
 import { COURSE_LABELS, ENERGY_LEVEL_LABELS, LOCATION_LABELS } from '@/domain/labels';
@@ -15,11 +14,28 @@ import {
 import { SPACING } from '@/theme/metrics';
 import { useLayout } from '@/theme/use-layout';
 
+function ChipRow(props: ComponentProps<typeof ScrollView>): ReactElement {
+  const { gutter } = useLayout();
+  return (
+    <ScrollView
+      {...props}
+      horizontal
+      scrollsToTop={false}
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={{
+        gap: SPACING.xs,
+        paddingHorizontal: gutter,
+        paddingVertical: SPACING.xxs,
+      }}
+    />
+  );
+}
+
 function CourseChips(): ReactElement {
   const app = useApp();
   const courses = useAppState(selectMenuCourses);
   const courseFilter = useAppState(selectCourseFilter);
-  const { gutter, windowWidth } = useLayout();
+  const { windowWidth } = useLayout();
   const scrollView = useRef<ScrollViewInstance>(null);
   const [chipCenters, setChipCenters] = useState<Partial<Record<Course, number>>>({});
 
@@ -34,19 +50,7 @@ function CourseChips(): ReactElement {
   }
 
   return (
-    <ScrollView
-      ref={scrollView}
-      role="radiogroup"
-      aria-label="Course"
-      horizontal
-      scrollsToTop={false}
-      showsHorizontalScrollIndicator={false}
-      contentContainerStyle={{
-        gap: SPACING.xs,
-        paddingHorizontal: gutter,
-        paddingVertical: SPACING.xxs,
-      }}
-    >
+    <ChipRow ref={scrollView} role="radiogroup" aria-label="Course">
       <ChoiceChip
         label="All"
         isSelected={courseFilter === null}
@@ -61,23 +65,18 @@ function CourseChips(): ReactElement {
           />
         </View>
       ))}
-    </ScrollView>
+    </ChipRow>
   );
 }
 
 export function FilterBar(): ReactElement {
   const app = useApp();
   const { energyLevel, location } = useAppState(selectContextFilters);
-  const { gutter } = useLayout();
   return (
     <View style={{ paddingBottom: SPACING.xs }}>
       <CourseChips />
       {(energyLevel ?? location) && (
-        <Row
-          gap="xs"
-          isWrapping
-          style={{ paddingHorizontal: gutter, paddingVertical: SPACING.xxs }}
-        >
+        <ChipRow>
           {energyLevel && (
             <RemovableChip
               label={ENERGY_LEVEL_LABELS[energyLevel]}
@@ -90,7 +89,7 @@ export function FilterBar(): ReactElement {
               onPress={() => updateContextFilters(app, { location: null })}
             />
           )}
-        </Row>
+        </ChipRow>
       )}
     </View>
   );

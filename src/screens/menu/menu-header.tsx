@@ -13,6 +13,7 @@ import { formatWeekdayAndPeriod } from '@/domain/time-labels';
 import { useAppState } from '@/state/app-provider';
 import { SPACING } from '@/theme/metrics';
 import { useAppTheme } from '@/theme/theme';
+import { MAX_BAR_FONT_SCALE } from '@/theme/typography';
 import { useLayout } from '@/theme/use-layout';
 
 import { FilterBar } from './filter-bar';
@@ -46,7 +47,7 @@ export function MenuHero(): ReactElement {
           <AppText
             variant="italic"
             color="onBrandVariant"
-            maxFontSizeMultiplier={1.2}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
             style={flex.fill}
           >
             {greeting}
@@ -58,17 +59,17 @@ export function MenuHero(): ReactElement {
           <Row gap="xs">
             <AppText
               role="heading"
-              variant={isNarrow ? 'title' : 'display'}
+              variant={isNarrow ? 'heading' : 'display'}
               color="onBrand"
               style={flex.fill}
             >
-              What sounds good?
+              {expression === 'asleep' ? 'The chef is resting' : 'What sounds good?'}
             </AppText>
             {!hasLargeText && (
               <View>
-                <ClocheIllustration width={isNarrow ? 96 : 122} expression={expression} />
+                <ClocheIllustration width={isNarrow ? 64 : 122} expression={expression} />
                 <View style={styles.sparkle}>
-                  <Sparkle size={14} color={colors.accent} />
+                  <Sparkle size={isNarrow ? 9 : 14} color={colors.accent} />
                 </View>
               </View>
             )}
@@ -100,7 +101,12 @@ export function CompactMenuHeader(): ReactElement {
   return (
     <View style={[styles.compactHeader, { backgroundColor: colors.background }]}>
       <HeaderRow>
-        <AppText role="heading" variant="heading" maxFontSizeMultiplier={1.5} style={flex.fill}>
+        <AppText
+          role="heading"
+          variant="heading"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          style={flex.fill}
+        >
           Menu
         </AppText>
         <SearchButton background="surfaceVariant" />

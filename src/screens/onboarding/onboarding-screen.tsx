@@ -69,7 +69,8 @@ export function OnboardingScreen(): ReactElement {
           )}
         </Row>
       }
-      footer={
+      contentKey={pageIndex}
+      primaryAction={
         <>
           <PageIndicator pageIndex={pageIndex} />
           <Button

@@ -5,6 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { Column, flex } from '@/components/box';
 import { Button } from '@/components/button';
+import { Circle } from '@/components/circle';
+import { Icon } from '@/components/icon';
 import { ClocheLid } from '@/components/illustrations/cloche-illustration';
 import { getPackTintName, PackIllustration } from '@/components/illustrations/pack-illustration';
 import { Reveal } from '@/components/reveal';
@@ -51,6 +53,11 @@ function UnlockArtwork({ packId }: { packId: string }): ReactElement {
           <ClocheLid width={size * 0.52} expression="delighted" />
         </View>
       </Reveal>
+      <Reveal effect="pop" delayMs={350} style={styles.star}>
+        <Circle size={size / 4} color={colors.accent}>
+          <Icon name="star" weight="fill" size={size / 7} color="onAccent" />
+        </Circle>
+      </Reveal>
     </Sparkles>
   );
 }
@@ -70,7 +77,7 @@ function PackUnlockedContent({ pack, wasAlreadyAvailable }: PackUnlockedProps): 
   return (
     <Screen
       background="brand"
-      footer={
+      primaryAction={
         wasAlreadyAvailable ? (
           <Button label="Back to the menu" variant="accent" onPress={openMenu} />
         ) : (
@@ -107,5 +114,6 @@ export function PackUnlockedScreen(): ReactElement {
 const styles = StyleSheet.create({
   heading: { paddingTop: SPACING.xxl, paddingBottom: SPACING.xs },
   tile: { transform: [{ rotate: '-7deg' }] },
+  star: { position: 'absolute', top: 0, right: 0 },
   lid: { transform: [{ rotate: '9deg' }] },
 });

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { AppText } from '@/components/app-text';
 import { Row } from '@/components/box';
 import { Button } from '@/components/button';
 import { BrandCard } from '@/components/card';
@@ -13,10 +14,10 @@ import { openPremium } from '../shared/navigation';
 import { usePackState } from '../shared/use-pack-state';
 import { usePickActivity } from '../shared/use-pick-activity';
 
-export function PackActions({ pack }: { pack: Pack }): ReactElement {
+export function PrimaryPackAction({ pack }: { pack: Pack }): ReactElement {
   const app = useApp();
   const progress = useAppState(selectUnlockProgress);
-  const { status, isAvailable, isEarnable, isHidden } = usePackState(pack);
+  const { status, isAvailable, isHidden } = usePackState(pack);
   const pickActivity = usePickActivity(pack.id);
 
   if (status === 'premium-only')
@@ -28,6 +29,9 @@ export function PackActions({ pack }: { pack: Pack }): ReactElement {
   if (!isAvailable)
     return (
       <BrandCard>
+        <AppText variant="italicSmall" color="onBrandVariant">
+          Next to unlock
+        </AppText>
         <UnlockProgressBar packName={pack.name} progress={progress} isOnBrand />
       </BrandCard>
     );
@@ -35,26 +39,29 @@ export function PackActions({ pack }: { pack: Pack }): ReactElement {
     return (
       <Button label="Put back on the menu" onPress={() => setPackHidden(app, pack.id, false)} />
     );
+  return <Button label="Pick from this pack" onPress={pickActivity} />;
+}
 
+export function SecondaryPackActions({ pack }: { pack: Pack }): ReactElement | null {
+  const app = useApp();
+  const { status, isAvailable, isEarnable, isHidden } = usePackState(pack);
+  if (!isAvailable || isHidden) return null;
   return (
-    <>
-      <Button label="Pick from this pack" onPress={pickActivity} />
-      <Row isCentered isWrapping>
-        {isEarnable && status !== 'target' && (
-          <Button
-            label="Earn this star next"
-            variant="text"
-            isSmall
-            onPress={() => setTargetPack(app, pack.id)}
-          />
-        )}
+    <Row isCentered isWrapping>
+      {isEarnable && status !== 'target' && (
         <Button
-          label="Take off the menu"
+          label="Earn this star next"
           variant="text"
           isSmall
-          onPress={() => setPackHidden(app, pack.id, true)}
+          onPress={() => setTargetPack(app, pack.id)}
         />
-      </Row>
-    </>
+      )}
+      <Button
+        label="Take off the menu"
+        variant="text"
+        isSmall
+        onPress={() => setPackHidden(app, pack.id, true)}
+      />
+    </Row>
   );
 }

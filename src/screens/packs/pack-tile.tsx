@@ -20,7 +20,7 @@ import { usePackState } from '../shared/use-pack-state';
 export function PackTile({ pack }: { pack: Pack }): ReactElement {
   const app = useApp();
   const { colors, tints } = useAppTheme();
-  const { status, statusBadge, isEarned } = usePackState(pack);
+  const { status, statusBadge, isAvailable, isEarned, isHidden } = usePackState(pack);
   const tint = getPackTintName(pack.id);
   const { container, content } = tints[tint];
   const isLocked = status === 'locked';
@@ -40,7 +40,7 @@ export function PackTile({ pack }: { pack: Pack }): ReactElement {
         { backgroundColor: container, borderColor: status === 'target' ? content : container },
       ]}
     >
-      <View style={styles.artwork}>
+      <View style={[styles.artwork, isAvailable && isHidden && styles.faded]}>
         <PackIllustration packId={pack.id} size={68} />
         {isEarned && (
           <Circle size={26} color={colors.accent}>
@@ -68,6 +68,7 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderRadius: RADII.card,
   },
+  faded: { opacity: 0.4 },
   artwork: {
     flexGrow: 1,
     flexDirection: 'row',

@@ -53,7 +53,7 @@ export function EmptyPick({ packId }: { packId: string | null }): ReactElement {
         isOnBrand
         expression="curious"
         title="Nothing quite fits"
-        text="Your filters rule everything out, so that didn’t use a pick."
+        text="Nothing matches these filters, so no pick was used."
       >
         <Button label="Clear filters" variant="accent" onPress={() => clearContextFilters(app)} />
       </EmptyState>

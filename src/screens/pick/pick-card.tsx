@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { ArtworkBadge, getTintName } from '@/components/artwork';
 import { Column } from '@/components/box';
+import { SupportingText } from '@/components/supporting-text';
 import { useAnnouncement } from '@/components/use-announcement';
 import type { Activity } from '@/domain/activity';
 import { COURSE_LABELS, joinLabels } from '@/domain/labels';
@@ -17,7 +18,7 @@ const MAX_INSTRUCTION_LINE_COUNT = 6;
 
 export function PickCard({ activity }: { activity: Activity }): ReactElement {
   const { colors } = useAppTheme();
-  const { isCompact, hasLargeText } = useLayout();
+  const { isCompact, hasLargeText, artworkScale } = useLayout();
   const summary = joinLabels(COURSE_LABELS[activity.course].name, activity.durationLabel);
   useAnnouncement(`The chef picked: ${activity.title}. ${summary}`);
   return (
@@ -29,7 +30,7 @@ export function PickCard({ activity }: { activity: Activity }): ReactElement {
         { backgroundColor: colors.surface, padding: isCompact ? SPACING.md : SPACING.lg },
       ]}
     >
-      {!isCompact && <ArtworkBadge subject={activity} size={60} />}
+      {!isCompact && <ArtworkBadge subject={activity} size={64 * artworkScale} />}
       <AppText
         role="heading"
         variant={isCompact ? 'subheading' : 'heading'}
@@ -38,16 +39,11 @@ export function PickCard({ activity }: { activity: Activity }): ReactElement {
       >
         {activity.title}
       </AppText>
-      {activity.instructions !== '' && (
-        <AppText
-          variant={isCompact ? 'caption' : 'bodySmall'}
-          color="onSurfaceVariant"
-          isCentered
-          numberOfLines={hasLargeText ? undefined : MAX_INSTRUCTION_LINE_COUNT}
-        >
-          {activity.instructions}
-        </AppText>
-      )}
+      <SupportingText
+        text={activity.instructions}
+        variant={isCompact ? 'caption' : 'bodySmall'}
+        numberOfLines={hasLargeText ? undefined : MAX_INSTRUCTION_LINE_COUNT}
+      />
       <AppText variant="italic" tint={getTintName(activity)} isCentered>
         {summary}
       </AppText>

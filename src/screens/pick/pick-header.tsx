@@ -4,6 +4,7 @@ import { AppText } from '@/components/app-text';
 import { DAILY_PICK_LIMIT } from '@/domain/pick';
 import { useAppState } from '@/state/app-provider';
 import { selectRemainingPickCount } from '@/state/selectors/menu-selectors';
+import { MAX_BAR_FONT_SCALE } from '@/theme/typography';
 
 import { ScreenHeader } from '../shared/screen-header';
 
@@ -14,6 +15,7 @@ export function PickHeader(): ReactElement {
       {remainingPickCount !== null && (
         <AppText
           variant="labelSmall"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           color="onBrandVariant"
           aria-label={`Picks left today: ${remainingPickCount} of ${DAILY_PICK_LIMIT}`}
         >

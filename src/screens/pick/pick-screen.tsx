@@ -11,7 +11,6 @@ import { useApp, useAppState } from '@/state/app-provider';
 import type { AppState, PickResult } from '@/state/app-state';
 import { selectActivity } from '@/state/selectors/activity-selectors';
 import { selectContextFilters, selectCourseFilter } from '@/state/selectors/menu-selectors';
-import { SPACING } from '@/theme/metrics';
 import { useLayout } from '@/theme/use-layout';
 
 import { EmptyPick } from './empty-pick';
@@ -39,7 +38,13 @@ function selectPickedActivity(state: AppState): Activity | undefined {
   return activity && !state.records.hiddenActivities.has(activity.id) ? activity : undefined;
 }
 
-function PickActions({ pick, activity }: { pick: PickResult; activity: Activity }): ReactElement {
+function PickResultView({
+  pick,
+  activity,
+}: {
+  pick: PickResult;
+  activity: Activity;
+}): ReactElement {
   const app = useApp();
   const { isCompact, hasLargeText } = useLayout();
   const filterSummary = useAppState((state) => selectFilterSummary(state, pick.packId));
@@ -50,41 +55,41 @@ function PickActions({ pick, activity }: { pick: PickResult; activity: Activity 
   }
 
   const isSideBySide = isCompact && !hasLargeText;
-  const buttonStyle = isSideBySide ? flex.fill : ({ width: '100%' } as const);
+  const repeatButtonProps = {
+    label: 'Pick again',
+    variant: 'brand',
+    onPress: pickActivity,
+  } as const;
   return (
-    <>
-      <FilterSummaryChip label={filterSummary} onPress={() => openFilters(pick.packId)} />
-      <Row gap="xs" isWrapping style={{ marginTop: SPACING.xxs }}>
-        <Button label="Do this" variant="accent" onPress={acceptPick} style={buttonStyle} />
-        <Button
-          label="Pick again"
-          variant="brand"
-          icon={isSideBySide ? undefined : 'refresh'}
-          onPress={pickActivity}
-          style={buttonStyle}
-        />
-      </Row>
-    </>
+    <Screen
+      background="brand"
+      header={<PickHeader />}
+      contentKey={pick.id}
+      footerNote={
+        <FilterSummaryChip label={filterSummary} onPress={() => openFilters(pick.packId)} />
+      }
+      primaryAction={
+        <Row gap="xs">
+          <Button label="Do this" variant="accent" onPress={acceptPick} style={flex.fill} />
+          {isSideBySide && <Button {...repeatButtonProps} style={flex.fill} />}
+        </Row>
+      }
+      secondaryActions={!isSideBySide && <Button {...repeatButtonProps} icon="refresh" />}
+    >
+      <PickAnimation key={pick.id}>
+        <PickCard activity={activity} />
+      </PickAnimation>
+    </Screen>
   );
 }
 
 export function PickScreen(): ReactElement {
   const pick = useAppState((state) => state.latestPick);
   const activity = useAppState(selectPickedActivity);
-  const hasResult = pick !== null && activity !== undefined;
+  if (pick && activity) return <PickResultView pick={pick} activity={activity} />;
   return (
-    <Screen
-      background="brand"
-      header={<PickHeader />}
-      footer={hasResult && <PickActions pick={pick} activity={activity} />}
-    >
-      {hasResult ? (
-        <PickAnimation key={pick.id}>
-          <PickCard activity={activity} />
-        </PickAnimation>
-      ) : (
-        <EmptyPick packId={pick?.packId ?? null} />
-      )}
+    <Screen background="brand" header={<PickHeader />}>
+      <EmptyPick packId={pick?.packId ?? null} />
     </Screen>
   );
 }

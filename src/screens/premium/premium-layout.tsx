@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { Column } from '@/components/box';
+import { IconButton } from '@/components/icon-button';
 import {
   ClocheIllustration,
   type ClocheExpression,
@@ -14,15 +15,14 @@ import { SPACING } from '@/theme/metrics';
 import { useAppTheme } from '@/theme/theme';
 import { useLayout } from '@/theme/use-layout';
 
-import { Screen } from '../shared/screen';
-import { ScreenHeader } from '../shared/screen-header';
+import { goBack } from '../shared/navigation';
+import { Screen, type FooterProps } from '../shared/screen';
 
-type PremiumLayoutProps = {
+type PremiumLayoutProps = FooterProps & {
   /** Shows the cloche instead of the chef's hat. */
   expression?: ClocheExpression;
   title: string;
   subtitle: string;
-  footer: ReactNode;
   children: ReactNode;
 };
 
@@ -30,20 +30,25 @@ export function PremiumLayout({
   expression,
   title,
   subtitle,
-  footer,
   children,
+  ...footerProps
 }: PremiumLayoutProps): ReactElement {
   const { colors } = useAppTheme();
-  const { gutter, isCompact } = useLayout();
-  const artworkSize = isCompact ? 56 : 96;
+  const { gutter, isCompact, artworkScale } = useLayout();
+  const artworkSize = isCompact ? 56 : 96 * artworkScale;
   return (
     <Screen
       headerBackground="brand"
+      cornerButton={
+        <IconButton
+          icon="close"
+          accessibilityLabel="Close"
+          background="brandVariant"
+          onPress={goBack}
+        />
+      }
       hero={
         <View style={{ marginBottom: SPACING.md }}>
-          <View style={styles.header}>
-            <ScreenHeader isModal buttonBackground="brandVariant" />
-          </View>
           <Column
             isCentered
             style={{
@@ -64,7 +69,7 @@ export function PremiumLayout({
               variant={isCompact ? 'title' : 'display'}
               color="onBrand"
               isCentered
-              style={{ marginTop: SPACING.xxs }}
+              style={{ marginTop: expression ? SPACING.sm : SPACING.xxs }}
             >
               {title}
             </AppText>
@@ -75,13 +80,9 @@ export function PremiumLayout({
           <ScallopedEdge />
         </View>
       }
-      footer={footer}
+      {...footerProps}
     >
       {children}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  header: { position: 'absolute', left: 0, right: 0, zIndex: 1 },
-});

@@ -1,97 +1,29 @@
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
-import { AppText } from '@/components/app-text';
-import { Column, Row } from '@/components/box';
+import { Column } from '@/components/box';
 import { Button } from '@/components/button';
 import { Notice } from '@/components/notice';
 import { Section } from '@/components/section';
-import type { Product } from '@/domain/services/billing-service';
-import {
-  BILLING_STATUS_TEXT,
-  purchasePremium,
-  restorePurchases,
-  type BillingStatus,
-} from '@/state/actions/premium-actions';
-import { useApp } from '@/state/app-provider';
+import { SupportingText } from '@/components/supporting-text';
+import { BILLING_STATUS_TEXT } from '@/state/actions/premium-actions';
 import { useLayout } from '@/theme/use-layout';
 
 import { BenefitList } from './benefit-list';
 import { PickedActivityList } from './picked-activity-list';
 import { PremiumLayout } from './premium-layout';
 import { formatPrice, ProductList, StoreStatusCard } from './product-list';
+import { PurchaseButton, PurchaseLinks } from './purchase-actions';
+import { useBilling } from './use-billing';
 import { useProducts } from './use-products';
 import { openMenu } from '../shared/navigation';
 
-type BillingOperation = 'purchase' | 'restore';
-
-type PurchaseActionsProps = { product?: Product; isLoading: boolean; onRetry(): void };
-
-function PurchaseActions({ product, isLoading, onRetry }: PurchaseActionsProps): ReactElement {
-  const app = useApp();
-  const [operation, setOperation] = useState<BillingOperation | null>(null);
-  const [status, setStatus] = useState<BillingStatus | null>(null);
-
-  async function runOperation(
-    name: BillingOperation,
-    action: () => Promise<BillingStatus>,
-  ): Promise<void> {
-    if (operation) return;
-    setOperation(name);
-    setStatus(null);
-    setStatus(await action());
-    setOperation(null);
-  }
-
-  // Without products, StoreStatusCard already says that the store is unavailable.
-  const isStatusRedundant = status === 'unavailable' && !product && !isLoading;
-  return (
-    <Column gap="xs">
-      {status && !isStatusRedundant && <Notice text={BILLING_STATUS_TEXT[status]} />}
-      <AppText variant="caption" color="onSurfaceVariant" isCentered>
-        {product && `Renews at ${formatPrice(product)} until you cancel.\n`}The menu itself is
-        always free.
-      </AppText>
-      {product ? (
-        <Button
-          label={operation === 'purchase' ? 'Waiting for the store' : 'Subscribe'}
-          isBusy={operation === 'purchase'}
-          onPress={() => runOperation('purchase', () => purchasePremium(app, product.id))}
-        />
-      ) : (
-        <Button
-          label={isLoading ? 'Fetching prices' : 'Retry'}
-          isBusy={isLoading}
-          onPress={onRetry}
-        />
-      )}
-      <Row isCentered isWrapping>
-        <Button
-          label="Restore purchases"
-          variant="text"
-          isSmall
-          isBusy={operation === 'restore'}
-          onPress={() => runOperation('restore', () => restorePurchases(app))}
-        />
-        <Button label="Terms" variant="text" isSmall onPress={() => router.navigate('/terms')} />
-        <Button
-          label="Privacy"
-          variant="text"
-          isSmall
-          onPress={() => router.navigate('/privacy')}
-        />
-      </Row>
-    </Column>
-  );
-}
-
 export function PremiumOffer({ isPickLimit }: { isPickLimit: boolean }): ReactElement {
   const { isCompact } = useLayout();
+  const billing = useBilling();
   const { products, isLoading, retryLoad } = useProducts();
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const product = products.find(({ id }) => id === selectedId) ?? products[0];
 
-  const actions = <PurchaseActions product={product} isLoading={isLoading} onRetry={retryLoad} />;
   const offer = (
     <>
       <BenefitList />
@@ -102,6 +34,24 @@ export function PremiumOffer({ isPickLimit }: { isPickLimit: boolean }): ReactEl
       )}
     </>
   );
+  const renewalText = product ? `Renews at ${formatPrice(product)} until you cancel.\n` : '';
+  const renewalNote = <SupportingText text={`${renewalText}The menu itself is always free.`} />;
+  // Without products, StoreStatusCard already says that the store is unavailable.
+  const isStatusRedundant = billing.status === 'unavailable' && !product && !isLoading;
+  const purchaseAction = (
+    <>
+      {billing.status && !isStatusRedundant && (
+        <Notice text={BILLING_STATUS_TEXT[billing.status]} />
+      )}
+      <PurchaseButton
+        billing={billing}
+        product={product}
+        isLoading={isLoading}
+        onRetry={retryLoad}
+      />
+    </>
+  );
+  const links = <PurchaseLinks billing={billing} />;
 
   // At the pick limit, the free ways forward come first and the offer follows them.
   if (isPickLimit) {
@@ -110,19 +60,29 @@ export function PremiumOffer({ isPickLimit }: { isPickLimit: boolean }): ReactEl
         expression="asleep"
         title="The chef is resting"
         subtitle="Your picks return tomorrow"
-        footer={<Button label="Browse the menu" variant="secondary" onPress={openMenu} />}
+        primaryAction={<Button label="Browse the menu" variant="secondary" onPress={openMenu} />}
       >
         <PickedActivityList />
         <Section title="Or keep picking, with Premium" />
         {offer}
-        {actions}
+        <Column gap="xs">
+          {renewalNote}
+          {purchaseAction}
+          {links}
+        </Column>
       </PremiumLayout>
     );
   }
   return (
-    <PremiumLayout title="The whole kitchen" subtitle="with Premium" footer={!isCompact && actions}>
+    <PremiumLayout
+      title="The whole kitchen"
+      subtitle="with Premium"
+      footerNote={renewalNote}
+      primaryAction={purchaseAction}
+      secondaryActions={!isCompact && links}
+    >
       {offer}
-      {isCompact && actions}
+      {isCompact && links}
     </PremiumLayout>
   );
 }

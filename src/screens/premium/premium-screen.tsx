@@ -24,15 +24,13 @@ function ActiveSubscription({ isNew }: { isNew: boolean }): ReactElement {
       expression="delighted"
       title={isNew ? 'Come on in' : 'The kitchen is yours'}
       subtitle="with Premium"
-      footer={
-        <>
-          <Button label="Carry on" onPress={goBack} />
-          <Button
-            label="Manage subscription"
-            variant="text"
-            onPress={() => openSubscriptionManagement(app)}
-          />
-        </>
+      primaryAction={<Button label="Carry on" onPress={goBack} />}
+      secondaryActions={
+        <Button
+          label="Manage subscription"
+          variant="text"
+          onPress={() => openSubscriptionManagement(app)}
+        />
       }
     >
       <AppText variant="body" color="onSurfaceVariant" isCentered>

@@ -9,6 +9,7 @@ import { Icon, type IconName } from '@/components/icon';
 import { Touchable } from '@/components/touchable';
 import { MAX_CONTENT_WIDTH, RADII } from '@/theme/metrics';
 import { useAppTheme } from '@/theme/theme';
+import { MAX_BAR_FONT_SCALE } from '@/theme/typography';
 
 type Tab = { name: string; pathname: string; title: string; icon: IconName };
 
@@ -54,7 +55,7 @@ const TabButton = memo(function TabButton({
       style={[flex.center, styles.tab]}
     >
       <Icon name={tab.icon} size={26} weight={isSelected ? 'fill' : 'regular'} color={color} />
-      <AppText variant="tab" color={color} maxFontSizeMultiplier={1.3}>
+      <AppText variant="tab" color={color} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
         {tab.title}
       </AppText>
     </Touchable>

@@ -14,6 +14,8 @@ import { useAppState } from '@/state/app-provider';
 import { selectActivity, selectCurrentActivity } from '@/state/selectors/activity-selectors';
 import { FLOATING_SHADOW, RADII, SPACING } from '@/theme/metrics';
 import { useAppTheme } from '@/theme/theme';
+import { MAX_BAR_FONT_SCALE } from '@/theme/typography';
+import { useLayout } from '@/theme/use-layout';
 
 import { openActivity } from './navigation';
 import { useCompleteActivity } from './use-complete-activity';
@@ -28,19 +30,30 @@ function ActivitySummary({
   status?: string;
   onPress(): void;
 }): ReactElement {
+  const { hasLargeText } = useLayout();
   return (
     <Touchable
       aria-label={`Now serving: ${activity.title}`}
       aria-valuetext={status}
       onPress={onPress}
-      style={[flex.row, styles.summary]}
+      style={[flex.row, styles.summary, hasLargeText && { paddingStart: SPACING.lg }]}
     >
-      <ArtworkBadge subject={activity} size={44} />
+      {!hasLargeText && <ArtworkBadge subject={activity} size={44} />}
       <View style={flex.fill}>
-        <AppText variant="labelSmall" color="onBrand" numberOfLines={1}>
+        <AppText
+          variant="labelSmall"
+          color="onBrand"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >
           {activity.title}
         </AppText>
-        <AppText variant="caption" color="onBrandVariant" numberOfLines={1}>
+        <AppText
+          variant="caption"
+          color="onBrandVariant"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >
           {status ?? 'Now serving'}
         </AppText>
       </View>

@@ -9,6 +9,7 @@ import { useAppState } from '@/state/app-provider';
 import { selectPoints } from '@/state/selectors/profile-selectors';
 import { RADII, SPACING } from '@/theme/metrics';
 import { useAppTheme } from '@/theme/theme';
+import { MAX_BAR_FONT_SCALE } from '@/theme/typography';
 
 export function PointsBadge(): ReactElement {
   const { colors } = useAppTheme();
@@ -21,7 +22,7 @@ export function PointsBadge(): ReactElement {
       style={[styles.badge, { backgroundColor: colors.accent }]}
     >
       <Icon name="star" weight="fill" size={16} color="onAccent" />
-      <AppText variant="label" color="onAccent" maxFontSizeMultiplier={1.3}>
+      <AppText variant="label" color="onAccent" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
         {formatNumber(points)}
       </AppText>
     </Row>

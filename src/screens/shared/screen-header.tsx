@@ -4,6 +4,7 @@ import { AppText } from '@/components/app-text';
 import { flex, Row } from '@/components/box';
 import { IconButton, type IconButtonBackground } from '@/components/icon-button';
 import { SPACING } from '@/theme/metrics';
+import { MAX_BAR_FONT_SCALE } from '@/theme/typography';
 import { useLayout } from '@/theme/use-layout';
 
 import { goBack } from './navigation';
@@ -58,6 +59,7 @@ export function ScreenHeader({
         {title && (
           <AppText
             role="heading"
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
             variant={children === undefined ? 'heading' : 'subheading'}
             color={buttonBackground === 'brandVariant' ? 'onBrand' : 'onSurface'}
           >

@@ -10,19 +10,33 @@ import { useLayout } from '@/theme/use-layout';
 import { BottomOverlay } from './bottom-overlay';
 import { ScreenFrame, type ScreenFrameProps } from './screen-frame';
 
-type ScreenProps = ScreenFrameProps & {
-  /** Full-width content that continues the header's background. */
-  hero?: ReactNode;
-  /** The actions. They stay at the bottom, except at large font sizes, where they scroll. */
-  footer?: ReactNode;
-  /** A form's content offset to scroll to, for each new object and when the keyboard opens. */
-  scrollAnchor?: { y: number };
+/** The footer, from top to bottom. With large text only primaryAction stays; the rest scroll. */
+export type FooterProps = {
+  footerNote?: ReactNode;
+  primaryAction?: ReactNode;
+  secondaryActions?: ReactNode;
 };
+
+type ScreenProps = ScreenFrameProps &
+  FooterProps & {
+    /** Full-width content that continues the header's background. */
+    hero?: ReactNode;
+    /** A button that floats over the top corner, for a screen with no header. */
+    cornerButton?: ReactNode;
+    /** A new value scrolls back to the top. */
+    contentKey?: string | number;
+    /** A form's content offset to scroll to, for each new object and when the keyboard opens. */
+    scrollAnchor?: { y: number };
+  };
 
 /** A scrolling screen that stays clear of the safe areas and the keyboard. */
 export function Screen({
   hero,
-  footer,
+  cornerButton,
+  footerNote,
+  primaryAction,
+  secondaryActions,
+  contentKey,
   scrollAnchor,
   children,
   ...frameProps
@@ -38,27 +52,33 @@ export function Screen({
     if (scrollAnchor) scrollView.current?.scrollTo(scrollAnchor);
   }, [scrollAnchor]);
 
+  useEffect(() => {
+    if (contentKey !== undefined && isOverflowing)
+      scrollView.current?.scrollTo({ y: 0, animated: false });
+  }, [contentKey, isOverflowing]);
+
   function updateHeight(name: 'viewport' | 'content', height: number): void {
-    heights.current[name] = Math.round(height);
+    heights.current[name] = height;
     setIsOverflowing(heights.current.content > heights.current.viewport + SPACING.xs);
     if (scrollAnchor && name === 'viewport') scrollView.current?.scrollTo(scrollAnchor);
   }
 
+  const hasFooter = Boolean(primaryAction);
+  const bottomPadding = Math.max(bottomInset, SPACING.xxs) + SPACING.xs;
   const dividerColor =
     frameProps.background === 'brand' ? colors.brandVariant : colors.outlineVariant;
-  const isFooterFixed = Boolean(footer) && !hasLargeText;
-  const footerView = (
-    <Column
-      gap="xs"
-      style={{
-        paddingHorizontal: gutter,
-        paddingTop: SPACING.sm,
-        paddingBottom: Math.max(bottomInset, SPACING.xxs) + SPACING.xs,
-      }}
-    >
-      {footer}
-    </Column>
-  );
+  const contentStyle = {
+    paddingHorizontal: gutter,
+    paddingTop: hero ? 0 : SPACING.xxs,
+    paddingBottom: hasFooter ? SPACING.xs : bottomPadding,
+  };
+  const footerStyle = {
+    paddingHorizontal: gutter,
+    paddingTop: SPACING.sm,
+    paddingBottom: bottomPadding,
+    borderTopWidth: 1,
+    borderColor: isOverflowing ? dividerColor : 'transparent',
+  };
 
   return (
     <ScreenFrame {...frameProps}>
@@ -69,6 +89,11 @@ export function Screen({
         style={flex.fill}
       >
         <View style={flex.fill}>
+          {cornerButton && (
+            <View style={{ position: 'absolute', top: SPACING.xs, left: gutter, zIndex: 1 }}>
+              {cornerButton}
+            </View>
+          )}
           <ScrollView
             ref={scrollView}
             bounces={!hero}
@@ -79,29 +104,20 @@ export function Screen({
             onContentSizeChange={(_width, height) => updateHeight('content', height)}
           >
             {hero}
-            <Column
-              gap="md"
-              style={[
-                flex.grow,
-                {
-                  paddingHorizontal: gutter,
-                  paddingTop: hero ? 0 : SPACING.xxs,
-                  paddingBottom: SPACING.xs,
-                },
-              ]}
-            >
+            <Column gap="md" style={[flex.grow, contentStyle]}>
               {children}
+              {hasLargeText && footerNote}
+              {hasLargeText && secondaryActions}
             </Column>
-            {!isFooterFixed && footerView}
           </ScrollView>
-          <BottomOverlay bottomInset={isFooterFixed ? 0 : bottomInset} />
+          <BottomOverlay bottomInset={hasFooter ? 0 : bottomInset} />
         </View>
-        {isFooterFixed && (
-          <View
-            style={{ borderTopWidth: 1, borderColor: isOverflowing ? dividerColor : 'transparent' }}
-          >
-            {footerView}
-          </View>
+        {hasFooter && (
+          <Column gap="xs" style={footerStyle}>
+            {!hasLargeText && footerNote}
+            {primaryAction}
+            {!hasLargeText && secondaryActions}
+          </Column>
         )}
       </KeyboardAvoidingView>
     </ScreenFrame>

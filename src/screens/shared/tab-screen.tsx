@@ -10,8 +10,8 @@ import { ScreenFrame, type ScreenFrameProps } from './screen-frame';
 
 /** The padding of a tab's list. Its last row scrolls clear of the floating controls. */
 export function useTabContentPadding(): { paddingHorizontal: number; paddingBottom: number } {
-  const { gutter, hasLargeText } = useLayout();
-  return { paddingHorizontal: gutter, paddingBottom: hasLargeText ? 128 : 88 };
+  const { gutter } = useLayout();
+  return { paddingHorizontal: gutter, paddingBottom: 88 };
 }
 
 type TabScreenProps = ScreenFrameProps & { floatingButton?: ReactNode };

@@ -1,7 +1,6 @@
 import type { IconName } from '@/components/icon';
 import { getPackActivities, type Pack } from '@/domain/catalogue';
 import { getPackStatus, type PackStatus } from '@/domain/pack-access';
-import { formatCount } from '@/domain/text';
 import { useAppState } from '@/state/app-provider';
 import { selectPackAccess } from '@/state/selectors/pack-selectors';
 
@@ -28,7 +27,7 @@ export function usePackState(pack: Pack): PackViewState {
   const badges: Record<PackStatus, StatusBadge> = {
     unlocked: { icon: 'checkCircle', label: 'On your menu' },
     target: { icon: 'flag', label: isAvailable ? 'Next star' : 'Up next' },
-    locked: { icon: 'lock', label: formatCount(activityCount, 'activity', 'activities') },
+    locked: { icon: 'lock', label: `${activityCount} inside` },
     'premium-only': { icon: 'crown', label: 'Premium' },
   };
   const statusBadge: StatusBadge =

@@ -11,6 +11,7 @@ import { Circle, G, Svg } from 'react-native-svg';
 import { AppText } from '@/components/app-text';
 import { ArtworkBadge, getTintName } from '@/components/artwork';
 import { flex } from '@/components/box';
+import { Icon } from '@/components/icon';
 import { ClocheLid } from '@/components/illustrations/cloche-illustration';
 import { Reveal } from '@/components/reveal';
 import { Sparkles } from '@/components/sparkles';
@@ -87,9 +88,15 @@ export function TimerRing({ activity, timer, remainingMs, size }: TimerRingProps
   const fontSize = size * (countdown.length > 5 ? 0.15 : 0.2);
   return (
     <View accessible role="timer" aria-label={`${countdown} left${isPaused ? ', paused' : ''}`}>
-      <ProgressRing fraction={remainingMs / timer.durationMs} tint={tint} size={size} />
+      <View style={{ opacity: isPaused ? 0.45 : 1 }}>
+        <ProgressRing fraction={remainingMs / timer.durationMs} tint={tint} size={size} />
+      </View>
       <View style={[StyleSheet.absoluteFill, flex.center]}>
-        <ArtworkBadge subject={activity} size={size * 0.3} />
+        {isPaused ? (
+          <Icon name="pause" weight="duotone" size={size * 0.3} tint={tint} />
+        ) : (
+          <ArtworkBadge subject={activity} size={size * 0.3} />
+        )}
         <AppText
           variant="numeral"
           allowFontScaling={false}

@@ -1,133 +1,78 @@
-import { router } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
-import { Column, flex, Row } from '@/components/box';
-import { Button } from '@/components/button';
-import { Card } from '@/components/card';
-import { SwitchRow } from '@/components/icon-row';
+import { Column, flex } from '@/components/box';
+import { SupportingText } from '@/components/supporting-text';
 import type { Activity } from '@/domain/activity';
 import type { Timer } from '@/domain/record-schemas';
-import {
-  clearCurrentActivity,
-  setTimerPaused,
-  startTimer,
-} from '@/state/actions/current-activity-actions';
-import { setNotificationEnabled } from '@/state/actions/notification-actions';
-import { useApp, useAppState } from '@/state/app-provider';
+import { useAppState } from '@/state/app-provider';
 import type { AppState } from '@/state/app-state';
 import { selectActivity, selectCurrentActivity } from '@/state/selectors/activity-selectors';
-import { selectPreferences } from '@/state/selectors/profile-selectors';
 import { useLayout } from '@/theme/use-layout';
 
+import { TimerControls } from './timer-controls';
+import { TimerHeader } from './timer-header';
 import { TimerRing } from './timer-ring';
 import { useTimerFeedback } from './use-timer-feedback';
 import { NotFoundScreen } from '../errors/not-found-screen';
+import { DoneButton } from '../shared/done-button';
 import { openMenu } from '../shared/navigation';
 import { PermissionNotice } from '../shared/permission-notice';
 import { Screen } from '../shared/screen';
-import { ScreenHeader } from '../shared/screen-header';
-import { useCompleteActivity } from '../shared/use-complete-activity';
 import { useLastDefined } from '../shared/use-last-defined';
 import { useRemainingMs } from '../shared/use-remaining-ms';
 
-type TimerProps = { activity: Activity; timer: Timer };
+const RUNNING_NOTE = 'Stop whenever you like. It still counts.';
+const ENDED_NOTE = 'That’s the time. Finish or carry on.';
 
-function TimerActions({
-  activity,
-  timer,
-  hasEnded,
-}: TimerProps & { hasEnded: boolean }): ReactElement {
-  const app = useApp();
-  const completeActivity = useCompleteActivity(activity);
-  const isPaused = timer.status === 'paused';
-
-  async function dismissActivity(): Promise<void> {
-    if (await clearCurrentActivity(app)) router.dismissAll();
-  }
-
-  return (
-    <>
-      <PermissionNotice kind="timer" />
-      <AppText variant="caption" color="onSurfaceVariant" isCentered>
-        {hasEnded
-          ? 'That’s the time. Finish or carry on.'
-          : 'Stop whenever you like. It still counts.'}
-      </AppText>
-      <Button label="Done" icon="check" onPress={completeActivity} />
-      <Row gap="xs" isWrapping>
-        {hasEnded ? (
-          <Button
-            label="Go again"
-            variant="secondary"
-            icon="refresh"
-            onPress={() => startTimer(app, activity)}
-            style={flex.grow}
-          />
-        ) : (
-          <Button
-            label={isPaused ? 'Resume' : 'Pause'}
-            variant="secondary"
-            icon={isPaused ? 'play' : 'pause'}
-            onPress={() => setTimerPaused(app, !isPaused)}
-            style={flex.grow}
-          />
-        )}
-        <Button label="Not now" variant="secondary" onPress={dismissActivity} style={flex.grow} />
-      </Row>
-    </>
-  );
-}
-
-function TimerContent({ activity, timer }: TimerProps): ReactElement {
-  const app = useApp();
-  const isAlertEnabled = useAppState((state) => selectPreferences(state).timerAlertEnabled);
-  const { isCompact } = useLayout();
+function TimerContent({ activity, timer }: { activity: Activity; timer: Timer }): ReactElement {
+  const { isCompact, artworkScale } = useLayout();
   const remainingMs = useRemainingMs(timer);
-  useTimerFeedback(remainingMs === 0);
+  const hasEnded = remainingMs === 0;
+  useTimerFeedback(hasEnded);
 
+  const ring = (
+    <View style={[flex.grow, flex.center]}>
+      <TimerRing
+        activity={activity}
+        timer={timer}
+        remainingMs={remainingMs}
+        size={isCompact ? 160 : 290 * artworkScale}
+      />
+    </View>
+  );
   return (
     <Screen
-      header={<ScreenHeader isModal title="Now serving" />}
-      footer={<TimerActions activity={activity} timer={timer} hasEnded={remainingMs === 0} />}
-    >
-      <View style={[flex.grow, flex.center]}>
-        <TimerRing
+      header={<TimerHeader hasEnded={hasEnded} />}
+      footerNote={<SupportingText text={hasEnded ? ENDED_NOTE : RUNNING_NOTE} />}
+      primaryAction={<DoneButton activity={activity} />}
+      secondaryActions={
+        <TimerControls
           activity={activity}
-          timer={timer}
-          remainingMs={remainingMs}
-          size={isCompact ? 160 : 264}
+          isPaused={timer.status === 'paused'}
+          hasEnded={hasEnded}
         />
-      </View>
-      <Column gap="xs" style={flex.grow}>
+      }
+    >
+      {!hasEnded && <PermissionNotice kind="timer" />}
+      {/* Where the text could fill the screen, the ring comes first. */}
+      {isCompact && ring}
+      <Column gap="xxs">
+        {!isCompact && (
+          <AppText variant="italic" color="onSurfaceVariant" isCentered>
+            Now serving
+          </AppText>
+        )}
         <AppText role="heading" variant={isCompact ? 'heading' : 'title'} isCentered>
           {activity.title}
         </AppText>
-        {activity.instructions !== '' && (
-          <AppText
-            variant={isCompact ? 'caption' : 'bodySmall'}
-            color="onSurfaceVariant"
-            isCentered
-          >
-            {activity.instructions}
-          </AppText>
-        )}
-      </Column>
-      <Card>
-        <SwitchRow
-          title="Notify me at the end"
-          subtitle={
-            Platform.OS === 'android' && !isAlertEnabled
-              ? 'Your phone may ask to allow alarms'
-              : undefined
-          }
-          icon="bell"
-          tint="amber"
-          isOn={isAlertEnabled}
-          onChange={(isOn) => setNotificationEnabled(app, 'timer', isOn)}
+        <SupportingText
+          text={activity.instructions}
+          variant={isCompact ? 'caption' : 'bodySmall'}
         />
-      </Card>
+      </Column>
+      {!isCompact && ring}
     </Screen>
   );
 }

@@ -18,7 +18,7 @@ export const ERROR_STATES = {
   'load-retry-message': { scenario: 'load-error', steps: ['Retry'], text: 'It still won’t open' },
   'load-reset-dialog': {
     scenario: 'load-error',
-    steps: ['Start again'],
+    steps: ['Erase and start again'],
     text: 'Start again?',
     hasEnd: true,
   },

@@ -17,7 +17,7 @@ export const FILTER_STATES = {
   pack: {
     route: '/pack/fresh-air',
     steps: ['Pick from this pack', /^Filters:/],
-    text: 'fit in Fresh Air',
+    text: 'Fresh Air: 10 things fit',
   },
   'pick-limit': { scenario: 'pick-limit', route: '/filters', text: '0/5' },
 } satisfies ScreenStates;
@@ -53,6 +53,6 @@ export const PICK_STATES = {
     scenario: 'no-matches',
     route: '/pack/fresh-air',
     steps: ['Pick from this pack'],
-    text: 'Nothing left in this pack',
+    text: 'Everything in this pack is hidden',
   },
 } satisfies ScreenStates;
