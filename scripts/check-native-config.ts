@@ -6,9 +6,10 @@ import path from 'node:path';
 
 import { AndroidConfig } from 'expo/config-plugins';
 
+import { PROJECT_DIRECTORY } from './expo-export';
+
 type AndroidManifest = AndroidConfig.Manifest.AndroidManifest;
 
-const PROJECT_DIRECTORY = path.resolve(__dirname, '..');
 const PREBUILD_INPUTS = ['app.json', 'package.json', 'assets'];
 const LIBRARY_MANIFEST_PATTERN =
   'node_modules/{*,@*/*}/{android,ReactAndroid}/src/main/AndroidManifest.xml';

@@ -5,6 +5,7 @@ import {
   getExportSize,
   readExportedJson,
   type PlatformFiles,
+  MAX_ANDROID_MEGABYTES,
 } from './production-export';
 
 type SourceMap = { sources: string[] };
@@ -24,8 +25,6 @@ const REQUIRED_SOURCES = [
   '/node_modules/react-native-reanimated/src/initializers.native.ts',
   '/node_modules/react-native-reanimated/src/layoutReanimation/animationsManager.native.ts',
 ];
-
-const MAX_ANDROID_MEGABYTES = 4.8;
 
 function checkSources({ bundle }: PlatformFiles): void {
   const { sources } = readExportedJson<SourceMap>(`${bundle}.map`);

@@ -9,6 +9,8 @@ type ExportSize = { bytecodeMegabytes: number; assetMegabytes: number; totalMega
 
 const OUTPUT_DIRECTORY = path.join(BUILD_DIRECTORY, 'production');
 
+export const MAX_ANDROID_MEGABYTES = 4.8;
+
 export function readExportedJson<Content>(relativePath: string): Content {
   return JSON.parse(readFileSync(path.join(OUTPUT_DIRECTORY, relativePath), 'utf8'));
 }

@@ -7,24 +7,19 @@ import { ArtworkBadge } from './artwork';
 import { DisclosureIcon } from './icon-row';
 import { ListRow, type ListRowProps } from './list-row';
 
-type ActivityListRowProps = Pick<ListRowProps, 'trailing' | 'onPress'> & {
+type ActivityListRowProps = Pick<ListRowProps, 'onPress'> & {
   activity: Activity;
   note?: string;
 };
 
-export function ActivityListRow({
-  activity,
-  note,
-  trailing,
-  onPress,
-}: ActivityListRowProps): ReactElement {
+export function ActivityListRow({ activity, note, onPress }: ActivityListRowProps): ReactElement {
   const { title, course, durationLabel } = activity;
   return (
     <ListRow
       title={title}
       subtitle={joinLabels(COURSE_LABELS[course].name, durationLabel, note ?? null)}
       leading={<ArtworkBadge subject={{ course }} size={42} />}
-      trailing={trailing ?? (onPress && <DisclosureIcon />)}
+      trailing={onPress && <DisclosureIcon />}
       onPress={onPress}
     />
   );

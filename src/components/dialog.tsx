@@ -1,14 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import {
-  createContext,
-  use,
-  useEffect,
-  useState,
-  type Dispatch,
-  type ReactElement,
-  type ReactNode,
-  type SetStateAction,
-} from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 
@@ -17,28 +8,14 @@ import { useAppTheme } from '@/theme/theme';
 import { useLayout } from '@/theme/use-layout';
 
 import { AppText } from './app-text';
-import { Column, flex } from './box';
+import { Column } from './box';
+import { useDialogRegistration } from './dialog-host';
 import { ClocheLid, type ClocheExpression } from './illustrations/cloche-illustration';
 import { Reveal } from './reveal';
+import { SupportingText } from './supporting-text';
 import { useAnnouncement } from './use-announcement';
 
 const MAX_DIALOG_WIDTH = 400;
-
-const DialogCountContext = createContext<Dispatch<SetStateAction<number>>>(() => {});
-
-/** Hides the screens from screen readers while a dialog is open. Paper does so only on iOS. */
-export function DialogHost({ children }: { children: ReactNode }): ReactElement {
-  const [dialogCount, setDialogCount] = useState(0);
-  return (
-    <DialogCountContext value={setDialogCount}>
-      <Portal.Host>
-        <View aria-hidden={dialogCount > 0} collapsable={false} style={flex.fill}>
-          {children}
-        </View>
-      </Portal.Host>
-    </DialogCountContext>
-  );
-}
 
 type DialogProps = {
   title: string;
@@ -59,13 +36,9 @@ export function Dialog({
 }: DialogProps): ReactElement {
   const { colors } = useAppTheme();
   const { contentWidth, windowHeight, isCompact } = useLayout();
-  const setDialogCount = use(DialogCountContext);
+  useDialogRegistration();
   useAnnouncement(title);
-  useEffect(() => {
-    Keyboard.dismiss();
-    setDialogCount((count) => count + 1);
-    return () => setDialogCount((count) => count - 1);
-  }, [setDialogCount]);
+  useEffect(() => Keyboard.dismiss(), []);
 
   // A notification or a link can change the screen beneath the dialog.
   const isScreenFocused = useIsFocused();
@@ -100,9 +73,7 @@ export function Dialog({
               <AppText role="heading" variant="heading" isCentered>
                 {title}
               </AppText>
-              <AppText variant="body" color="onSurfaceVariant" isCentered>
-                {text}
-              </AppText>
+              <SupportingText variant="body" text={text} />
             </ScrollView>
             <Column gap="xs" style={styles.actions}>
               {children}

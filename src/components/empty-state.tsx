@@ -16,7 +16,7 @@ type EmptyStateProps = {
   text: string;
   isOnBrand?: boolean;
   isSmall?: boolean;
-  /** The buttons that lead on. */
+  /** The action buttons. */
   children?: ReactNode;
 };
 

@@ -12,7 +12,6 @@ const CONTENT_COLORS = {
   surface: 'onSurface',
   surfaceVariant: 'onSurface',
   brandVariant: 'onBrand',
-  accent: 'onAccent',
   onBrand: 'brand',
 } satisfies Partial<Record<ColorName, ColorName>>;
 

@@ -5,7 +5,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { DARK_THEME, LIGHT_THEME } from '@/theme/theme';
 
-import { DialogHost } from './dialog';
+import { DialogHost } from './dialog-host';
 import { DoubleTapGuard } from './touchable';
 
 /** Provides the theme, the double tap guard, the safe areas and the dialog layer. */

@@ -1,4 +1,5 @@
 import type { Location, Requirement } from './activity';
+import type { ContextFilters } from './activity-filter';
 import type { Course } from './course';
 
 type CourseLabels = { name: string; sectionName: string; description: string; hint: string };
@@ -56,4 +57,12 @@ export const REQUIREMENT_LABELS: Record<Requirement, string> = {
 /** Joins the non-empty parts, as in "Starter · 5 min". */
 export function joinLabels(...parts: (string | false | null)[]): string {
   return parts.filter(Boolean).join(' · ');
+}
+
+/** Returns the empty string if neither filter is set. */
+export function formatContextFilters({ energyLevel, location }: ContextFilters): string {
+  return joinLabels(
+    energyLevel && ENERGY_LEVEL_LABELS[energyLevel],
+    location && LOCATION_LABELS[location],
+  );
 }

@@ -73,7 +73,8 @@ export function createMenuSection(
   }
   newActivities.sort((first, second) => getNewIndex(first) - getNewIndex(second));
 
-  // Each day advances by the rows left for otherActivities, so that every one gets a turn.
+  // Each day advances by the rows left for otherActivities, so that none is skipped.
+  // If pinnedActivities fill the collapsed rows, only the expanded order changes.
   const pinnedActivities = [...newActivities, ...favourites, ...ownActivities];
   const dailyStep = Math.max(COLLAPSED_ROW_COUNT - pinnedActivities.length, 1);
   const offset = order.rotationDate === null ? 0 : getEpochDay(order.rotationDate) * dailyStep;

@@ -1,5 +1,5 @@
 import type { Activity } from './activity';
-import { getSourceLabel, type Catalogue } from './catalogue';
+import { findPack, type Catalogue } from './catalogue';
 import { foldCaseAndDiacritics } from './text';
 
 export type SearchIndex = { activity: Activity; title: string; fullText: string }[];
@@ -7,7 +7,7 @@ export type SearchIndex = { activity: Activity; title: string; fullText: string 
 export function createSearchIndex(catalogue: Catalogue, activities: Activity[]): SearchIndex {
   return activities.map((activity) => {
     const title = foldCaseAndDiacritics(activity.title);
-    const details = `${activity.instructions} ${getSourceLabel(catalogue, activity)}`;
+    const details = `${activity.instructions} ${findPack(catalogue, activity.packId)?.name ?? ''}`;
     return { activity, title, fullText: `${title} ${foldCaseAndDiacritics(details)}` };
   });
 }

@@ -1,4 +1,4 @@
-export const SPACING = { xxs: 4, xs: 8, sm: 12, md: 16, lg: 20, xl: 24, xxl: 32, xxxl: 48 };
+export const SPACING = { xxs: 4, xs: 8, sm: 12, md: 16, lg: 20, xl: 24, xxl: 32 };
 
 export const RADII = { icon: 12, input: 16, card: 24, sheet: 32, full: 999 };
 

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 
 import { MAIN, OTHER_STARTER_IDS, STARTER } from '../support/catalogue-samples';
 import { renderApp, setWindowDimensions } from '../support/render-app';
@@ -41,6 +42,18 @@ test('every control has a role and a name', async () => {
     expect.arrayContaining(['Lift the cloche', 'Daily reminder', 'Pause', 'Save', 'Subscribe']),
   );
   expect(controls.filter(({ role, name }) => !role || !name)).toEqual([]);
+});
+
+test('every control with a set height is at least 48 dp tall, including its hitSlop', async () => {
+  await renderEveryScreen();
+
+  const heights = getPressableElements().flatMap(({ props }) => {
+    const style = StyleSheet.flatten(props.style);
+    const height = style.height ?? style.minHeight;
+    return height === undefined ? [] : height + 2 * (props.hitSlop ?? 0);
+  });
+
+  expect(Math.min(...heights)).toBe(48);
 });
 
 test('the main flow keeps its controls at 320 dp and 200% font size', async () => {

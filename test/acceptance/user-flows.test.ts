@@ -44,7 +44,7 @@ test('a user who picks and leaves finds the activity waiting, one tap from Done'
   expect(queryButton(/^Now serving/)).toBeNull();
 });
 
-test('a Premium user sees five rows of a course, with the rest folded away', async () => {
+test('a Premium user sees five rows of a course, with the rest collapsed', async () => {
   await renderApp({ isPremium: true });
   await scrollTo(screen.getByLabelText('Activities'), { y: 100 });
 

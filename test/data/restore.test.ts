@@ -20,7 +20,7 @@ async function launchAndRestore(options: TestOptions, backupText = readFixture('
   return app;
 }
 
-function expectSteadyProgress(fractions: number[]) {
+function expectMonotonicProgress(fractions: number[]) {
   expect(fractions.length).toBeGreaterThan(10);
   expect(fractions).toEqual([...fractions].sort((first, second) => first - second));
   expect(fractions.at(-1)).toBe(1);
@@ -100,6 +100,6 @@ test('backs up and restores 20,000 completions with progress', async () => {
 
   expect(JSON.parse(backupText).tables.completions).toHaveLength(20_000);
   expect((await createBackupText(app)) === backupText).toBe(true);
-  expectSteadyProgress(backupFractions);
-  expectSteadyProgress(restoreFractions);
+  expectMonotonicProgress(backupFractions);
+  expectMonotonicProgress(restoreFractions);
 });

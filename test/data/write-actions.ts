@@ -50,6 +50,16 @@ export const WRITE_ACTIONS: WriteAction[] = [
   ['saveOwnActivity', (app) => activityActions.saveOwnActivity(app, 'own-new', INPUT)],
   ['deleteOwnActivity', (app) => activityActions.deleteOwnActivity(app, FIXTURE_OWN_ACTIVITY_ID)],
   ['hideActivity', (app) => activityActions.hideActivity(app, FIXTURE_CURRENT_ACTIVITY_ID)],
+  [
+    'undoHideActivity',
+    (app) =>
+      activityActions.undoHideActivity(app, 'core-main-02', {
+        activityId: 'core-main-02',
+        startedAt: app.getState().now.isoTimestamp,
+        timer: null,
+      }),
+    () => launchApp({ hiddenActivityIds: ['core-main-02'] }),
+  ],
   ['restoreActivity', (app) => activityActions.restoreActivity(app, 'core-amuse-02')],
   ['setFavourite', (app) => activityActions.setFavourite(app, 'core-main-02', true)],
   ['setCurrentActivity', (app) => currentActions.setCurrentActivity(app, 'core-main-02')],
@@ -61,6 +71,11 @@ export const WRITE_ACTIONS: WriteAction[] = [
   ['setTargetPack', (app) => setTargetPack(app, 'wind-down')],
   ['setPackHidden', (app) => setPackHidden(app, 'fresh-air', true)],
   ['setNotificationEnabled', (app) => setNotificationEnabled(app, 'reminder', true), launchApp],
+  [
+    'setNotificationEnabled for the timer',
+    (app) => setNotificationEnabled(app, 'timer', true),
+    launchApp,
+  ],
   ['setReminderTime', (app) => setReminderTime(app, '08:00')],
   [
     'restoreBackup',

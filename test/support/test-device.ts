@@ -12,7 +12,6 @@ export type DeviceOptions = {
   locale?: string;
   regionCode?: string | null;
   is24HourClock?: boolean;
-  randomSeed?: number;
 };
 
 /** A linear congruential generator with the constants of Numerical Recipes. */
@@ -24,14 +23,13 @@ function createRandomGenerator(seed: number) {
   };
 }
 
-/** The clock moves only through setTime, advanceTime and Jest's fake timers. */
+/** The clock moves only through advanceTime and Jest's fake timers. */
 export function createTestDevice({
   time = '2027-01-09T15:00',
   timeZone = 'Europe/London',
   locale = 'en-GB',
   regionCode = 'GB',
   is24HourClock = true,
-  randomSeed = 1,
 }: DeviceOptions = {}) {
   const getFakeElapsedMs = startFakeStopwatch();
   const foregroundEvents = createEventEmitter();
@@ -51,15 +49,14 @@ export function createTestDevice({
     baseTimestamp = dateTime.toMillis() - getFakeElapsedMs();
   }
 
-  const setTime = (isoTime: string) => setCurrentTime(DateTime.fromISO(isoTime, { zone }));
-  setTime(time);
+  setCurrentTime(DateTime.fromISO(time, { zone }));
 
   const service: DeviceService = {
     getCurrentTime,
     is24HourClock: () => is24HourClock,
     getRegionCode: () => regionCode,
     getAppVersion: () => '1.0.0',
-    getRandomNumber: createRandomGenerator(randomSeed),
+    getRandomNumber: createRandomGenerator(1),
     createId: () => `id-${String(++idCount).padStart(6, '0')}`,
     logError: () => {},
     playHaptic: (kind) => void playedHaptics.push(kind),
@@ -74,8 +71,7 @@ export function createTestDevice({
     ...service,
     playedHaptics,
     getWakeLockCount: () => wakeLockCount,
-    /** Like advanceTime, it fires no timeout, as when the app is in the background. */
-    setTime,
+    /** Fires no timeout, as when the app is in the background. */
     advanceTime: (duration: DurationLike) => setCurrentTime(getCurrentTime().plus(duration)),
     setTimeZone(newZone: string) {
       zone = newZone;

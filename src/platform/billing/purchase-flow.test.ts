@@ -105,6 +105,13 @@ describe('purchaseOffer', () => {
     expect(await statusPromise).toBe('unconfirmed');
   });
 
+  test('resolves to unconfirmed when a new transaction is not listed yet', async () => {
+    const { statusPromise } = await startPurchase();
+    emitPurchase({ ...PURCHASE, transactionDate: Date.now() });
+
+    expect(await statusPromise).toBe('unconfirmed');
+  });
+
   test('skips the payment sheet when the other product is owned', async () => {
     activateSubscription('premium_yearly');
 

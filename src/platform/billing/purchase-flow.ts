@@ -19,6 +19,7 @@ type PurchaseListener = (entitlement: Entitlement) => void;
 
 type PurchaseRequest = {
   productId: string;
+  startTimestamp: number;
   resolve(status: PurchaseStatus): void;
   reject(error: unknown): void;
 };
@@ -43,7 +44,11 @@ export function createPurchaseFlow(): PurchaseFlow {
       await finishPurchases([purchase]);
       // The event can be a replay of an expired or refunded transaction, so it proves nothing.
       const entitlement = await queryEntitlement();
-      if (!entitlement.active) return;
+      if (!entitlement.active) {
+        if (request && purchase.transactionDate >= request.startTimestamp)
+          request.resolve('unconfirmed');
+        return;
+      }
       if (request) request.resolve('purchased');
       else listeners.forEach((listener) => listener(entitlement));
     } catch {
@@ -60,7 +65,7 @@ export function createPurchaseFlow(): PurchaseFlow {
 
   function waitForPurchaseStatus(offer: Offer): Promise<PurchaseStatus> {
     return new Promise((resolve, reject) => {
-      activeRequest = { productId: offer.product.id, resolve, reject };
+      activeRequest = { productId: offer.product.id, startTimestamp: Date.now(), resolve, reject };
       presentPaymentSheet(offer).then((status) => {
         if (status) resolve(status);
       }, reject);

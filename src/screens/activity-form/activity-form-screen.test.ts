@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { SECOND_MS } from '@/domain/local-time';
+
 import { getCoreActivityIds, STARTER } from '../../../test/support/catalogue-samples';
-import { renderApp, runExternalEvent } from '../../../test/support/render-app';
+import { advanceTimers, renderApp, runExternalEvent } from '../../../test/support/render-app';
 import {
   getButton,
   getButtonNames,
@@ -31,13 +33,14 @@ describe('saving', () => {
     expect(getRadio(/^Amuse-bouche/)).toBeChecked();
   });
 
-  test('Save lands on the new row in a course that was scrolled out of view', async () => {
+  test('Save scrolls to the new row in a course that was scrolled out of view', async () => {
     await renderApp({ url: STARTER_FORM_URL });
     await enterText(TITLE_LABEL, 'Smell the basil');
     await selectRadio(/^Dessert/);
     await selectRadio('2 min');
 
     await pressButton('Save');
+    await advanceTimers(SECOND_MS);
 
     expect(getButton('Smell the basil, 2 min, Yours, New')).toBeOnTheScreen();
   });
@@ -78,13 +81,22 @@ describe('saving', () => {
     expect(getButtonNames(/, Yours/)).toEqual(['Water the fern, 5 min, Yours']);
   });
 
-  test('Save shows an edited row that All would fold away', async () => {
+  test('Save shows an edited row that is collapsed under All', async () => {
     await renderApp({ ...EDIT_FORM, favouriteIds: getCoreActivityIds('starter').slice(0, 5) });
     await enterText(TITLE_LABEL, 'Water the fern');
 
     await pressButton('Save');
+    await advanceTimers(SECOND_MS);
 
     expect(getButton('Water the fern')).toBeOnTheScreen();
+  });
+
+  test('Save says where a hidden activity is', async () => {
+    await renderApp({ ...EDIT_FORM, hiddenActivityIds: ['own-1'] });
+
+    await pressButton('Save');
+
+    expect(screen.getByText(/in Hidden items/)).toBeOnTheScreen();
   });
 });
 

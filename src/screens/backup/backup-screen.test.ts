@@ -34,12 +34,12 @@ test('a slow export shows its progress', async () => {
 });
 
 test('a failed export closes the progress dialog and shows a message', async () => {
-  const { files } = await renderApp({ url: '/backup' });
-  jest.spyOn(files, 'shareTextFile').mockRejectedValue(new Error('Injected failure'));
+  await renderApp({ url: '/backup', failingSql: /FROM completions/ });
 
   await pressButton('Save a backup');
 
   expect(screen.getByText('The file couldn’t be made. Please try again.')).toBeOnTheScreen();
+  expect(screen.queryByRole('progressbar')).toBeNull();
 });
 
 test('a restore shows the backup’s date and counts first', async () => {
@@ -84,21 +84,30 @@ test('cancelling the file picker shows no dialog', async () => {
   expect(getHeading('Backup and export')).toBeOnTheScreen();
 });
 
-test('a refused file names the cause, and another can be chosen', async () => {
-  const { files } = await renderApp({ url: '/backup' });
-  const backupText = readFixture('backup.json');
-  files.setPickedFile(backupText, 60_000_000);
-  await pressButton('Restore a backup');
-  expect(screen.getByText(/over 50 MB/)).toBeOnTheScreen();
+test.each([
+  ['oversized', readFixture('backup.json'), 60_000_000, /over 50 MB/],
+  ['empty', '', 0, /is empty/],
+  ['truncated', readFixture('backup.json').slice(0, 500), 500, /cut short/],
+  ['foreign', '{"habits":[]}', 13, /isn’t a Dopamine Menu backup/],
+])(
+  'the message for a file that is %s names the cause',
+  async (_kind, fileText, byteCount, expectedText) => {
+    const { files } = await renderApp({ url: '/backup' });
+    files.setPickedFile(fileText, byteCount);
 
-  for (const [fileText, expectedText] of [
-    ['', /is empty/],
-    [backupText.slice(0, 500), /cut short/],
-    ['{"habits":[]}', /isn’t a Dopamine Menu backup/],
-    [backupText, /Restore this backup/],
-  ] as const) {
-    files.setPickedFile(fileText);
-    await pressButton('Choose another file');
+    await pressButton('Restore a backup');
+
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
-  }
+  },
+);
+
+test('another file can be chosen after one is refused', async () => {
+  const { files } = await renderApp({ url: '/backup' });
+  files.setPickedFile('');
+  await pressButton('Restore a backup');
+  files.setPickedFile(readFixture('backup.json'));
+
+  await pressButton('Choose another file');
+
+  expect(getHeading('Restore this backup?')).toBeOnTheScreen();
 });

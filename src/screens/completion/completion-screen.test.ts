@@ -104,7 +104,7 @@ describe('the back stack', () => {
     expect(screen).toHavePathname('/');
   });
 
-  test('closing a timer that a notification opened does not return to the celebration', async () => {
+  test('closing a timer that a notification opened does not return to CompletionScreen', async () => {
     const { notifications } = await renderApp({ favouriteIds: [AMUSE.id], url: STARTER.url });
     await pressButtons('Start a 5 min timer', 'Close', 'Back', AMUSE.title, 'Done');
 

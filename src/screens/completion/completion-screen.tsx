@@ -8,6 +8,7 @@ import { Circle } from '@/components/circle';
 import { PointsCoin } from '@/components/points-coin';
 import { Reveal } from '@/components/reveal';
 import { Sparkles } from '@/components/sparkles';
+import { SupportingText } from '@/components/supporting-text';
 import { useAnnouncement } from '@/components/use-announcement';
 import type { CompletionResult } from '@/domain/completion';
 import { useAppState } from '@/state/app-provider';
@@ -68,9 +69,7 @@ function CompletionContent({ result }: { result: CompletionResult }): ReactEleme
           <AppText role="heading" variant={isCompact ? 'title' : 'display'} isCentered>
             {getCompliment(points)}
           </AppText>
-          <AppText variant="body" color="onSurfaceVariant" isCentered>
-            {completion.activityTitle}
-          </AppText>
+          <SupportingText variant="body" text={completion.activityTitle} />
         </Column>
       </Column>
       <ProgressCard result={result} points={points} />

@@ -4,12 +4,7 @@ import { ArtworkBadge } from '@/components/artwork';
 import { IconTile } from '@/components/icon-row';
 import type { Activity } from '@/domain/activity';
 import { getSourceLabel } from '@/domain/catalogue';
-import {
-  ENERGY_LEVEL_LABELS,
-  joinLabels,
-  LOCATION_LABELS,
-  REQUIREMENT_LABELS,
-} from '@/domain/labels';
+import { formatContextFilters, REQUIREMENT_LABELS } from '@/domain/labels';
 import { formatCount } from '@/domain/text';
 import { restoreActivity } from '@/state/actions/activity-actions';
 import { clearContextFilters } from '@/state/actions/menu-actions';
@@ -41,7 +36,7 @@ export function useHiddenGroups(): HiddenGroup[] {
   const activities = useAppState(selectAvailableActivities);
   const { availablePackIds } = useAppState(selectPackAccess);
   const { excludedRequirements } = useAppState(selectPreferences);
-  const { energyLevel, location } = useAppState(selectContextFilters);
+  const filters = useAppState(selectContextFilters);
 
   function formatActivityCount(predicate: (activity: Activity) => boolean): string {
     return formatCount(activities.filter(predicate).length, 'activity', 'activities');
@@ -49,10 +44,7 @@ export function useHiddenGroups(): HiddenGroup[] {
 
   const filterItem = {
     id: 'filters',
-    title: joinLabels(
-      energyLevel && ENERGY_LEVEL_LABELS[energyLevel],
-      location && LOCATION_LABELS[location],
-    ),
+    title: formatContextFilters(filters),
     subtitle: 'For up to two hours',
     leading: <IconTile icon="filters" tint="teal" />,
     restoreItem: (): Promise<boolean> => clearContextFilters(app),

@@ -57,6 +57,7 @@ export function CompletionRow({
   return (
     <ScrollView
       ref={scrollView}
+      testID="completion-row"
       horizontal
       bounces={false}
       overScrollMode="never"

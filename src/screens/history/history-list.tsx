@@ -1,4 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useScrollToTop } from 'expo-router';
+import { useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { CardSegment } from '@/components/card';
@@ -41,9 +43,12 @@ type HistoryListProps = { history: History; onEndReached(): void };
 
 export function HistoryList({ history, onEndReached }: HistoryListProps): ReactElement {
   const padding = useTabContentPadding();
+  const list = useRef<FlashListRef<HistoryItem>>(null);
+  useScrollToTop(list);
   const [openCompletionId, setOpenCompletionId] = useState<string | null>(null);
   return (
     <VirtualList
+      ref={list}
       aria-label="Completed activities"
       data={getHistoryItems(history.completions)}
       keyExtractor={(item) =>

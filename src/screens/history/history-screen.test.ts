@@ -72,7 +72,7 @@ describe('Undo', () => {
   test('a swipe reveals it, and it removes the completion', async () => {
     await renderApp(ONE_COMPLETION);
 
-    await scrollTo(getButton(STARTER.title), { x: 96 });
+    await scrollTo(screen.getByTestId('completion-row'), { x: 96 });
     await pressButton(UNDO_NAME);
 
     expect(getHeading('Your table is ready')).toBeOnTheScreen();

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { AppText } from '@/components/app-text';
 import { Column, flex, Row } from '@/components/box';
 import { Button } from '@/components/button';
 import { Circle } from '@/components/circle';
 import { ClocheIllustration } from '@/components/illustrations/cloche-illustration';
+import { SupportingText } from '@/components/supporting-text';
 import type { Course } from '@/domain/course';
 import { clearContextFilters } from '@/state/actions/menu-actions';
 import { useApp } from '@/state/app-provider';
@@ -27,9 +27,10 @@ export function EmptyCourse({ course }: { course: Course }): ReactElement {
           <ClocheIllustration width={76} expression="curious" />
         </Circle>
       )}
-      <AppText variant="body" color="onSurfaceVariant" isCentered>
-        {isFilteredOut ? 'Nothing on this course fits your filters.' : EMPTY_COURSE_TEXT}
-      </AppText>
+      <SupportingText
+        variant="body"
+        text={isFilteredOut ? 'Nothing on this course fits your filters.' : EMPTY_COURSE_TEXT}
+      />
       {isFilteredOut ? (
         <Button label="Clear filters" isSmall onPress={() => clearContextFilters(app)} />
       ) : (

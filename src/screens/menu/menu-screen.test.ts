@@ -27,7 +27,7 @@ import { ActivityMenuRow } from '../shared/activity-menu-row';
 const CORE_ROW = /, House menu/;
 
 describe('courses', () => {
-  test('a selected course is the only section, and is not folded', async () => {
+  test('a selected course is the only section, and is not collapsed', async () => {
     await renderApp();
 
     await selectRadio('Mains');
@@ -37,7 +37,7 @@ describe('courses', () => {
     expect(queryButton(/^Show/)).toBeNull();
   });
 
-  test('"Show n more" unfolds a course, and "Show fewer" folds it', async () => {
+  test('"Show n more" expands a course, and "Show fewer" collapses it', async () => {
     await renderApp({
       hiddenActivityIds: [
         ...getCoreActivityIds('amuse').slice(7),
@@ -72,7 +72,7 @@ describe('courses', () => {
     expect(screen).toHavePathnameWithParams(expectedUrl);
   });
 
-  test('the cloche stays in reach after the header has scrolled away', async () => {
+  test('the pick button stays visible after the header has scrolled away', async () => {
     await renderApp();
     const layout = { x: 0, y: 0, width: 400, height: 300 };
     await fireEvent(screen.getByTestId('menu-hero'), 'layout', { nativeEvent: { layout } });

@@ -22,6 +22,7 @@ export function PrimaryPackAction({ pack }: { pack: Pack }): ReactElement {
 
   if (status === 'premium-only')
     return <Button label="Get it with Premium" onPress={openPremium} />;
+  // A locked tile sets the target, so only a link opens a locked pack.
   if (status === 'locked')
     return (
       <Button label="Unlock this next" icon="flag" onPress={() => setTargetPack(app, pack.id)} />

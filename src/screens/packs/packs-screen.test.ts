@@ -98,3 +98,11 @@ describe('Premium', () => {
     ]);
   });
 });
+
+test('a link to a locked pack can make it the target', async () => {
+  await renderApp({ url: '/pack/brain-fog' });
+
+  await pressButton('Unlock this next');
+
+  expect(screen.getByRole('progressbar', { name: 'Progress towards Brain Fog' })).toBeOnTheScreen();
+});

@@ -1,7 +1,10 @@
-import type { ReactElement } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useScrollToTop } from 'expo-router';
+import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { VirtualList } from '@/components/virtual-list';
+import type { Pack } from '@/domain/catalogue';
 import { useAppState } from '@/state/app-provider';
 import { SPACING } from '@/theme/metrics';
 import { useLayout } from '@/theme/use-layout';
@@ -19,6 +22,8 @@ export function PacksScreen(): ReactElement {
   const packs = useAppState((state) => state.catalogue.packs);
   const { contentWidth, hasLargeText } = useLayout();
   const { paddingHorizontal, paddingBottom } = useTabContentPadding();
+  const list = useRef<FlashListRef<Pack>>(null);
+  useScrollToTop(list);
   const columnCount = (contentWidth >= THREE_COLUMN_MIN_WIDTH ? 3 : 2) - (hasLargeText ? 1 : 0);
   return (
     <TabScreen
@@ -29,6 +34,7 @@ export function PacksScreen(): ReactElement {
       }
     >
       <VirtualList
+        ref={list}
         data={packs}
         numColumns={columnCount}
         keyExtractor={(pack) => pack.id}

@@ -5,7 +5,7 @@ import { Button } from '@/components/button';
 import { FilterSummaryChip } from '@/components/chip';
 import type { Activity } from '@/domain/activity';
 import { findPack } from '@/domain/catalogue';
-import { COURSE_LABELS, ENERGY_LEVEL_LABELS, joinLabels, LOCATION_LABELS } from '@/domain/labels';
+import { COURSE_LABELS, formatContextFilters, joinLabels } from '@/domain/labels';
 import { setCurrentActivity } from '@/state/actions/current-activity-actions';
 import { useApp, useAppState } from '@/state/app-provider';
 import type { AppState, PickResult } from '@/state/app-state';
@@ -23,11 +23,9 @@ import { usePickActivity } from '../shared/use-pick-activity';
 
 function selectFilterSummary(state: AppState, packId: string | null): string {
   const course = selectCourseFilter(state);
-  const { energyLevel, location } = selectContextFilters(state);
   const summary = joinLabels(
     findPack(state.catalogue, packId)?.name ?? (course && COURSE_LABELS[course].sectionName),
-    energyLevel && ENERGY_LEVEL_LABELS[energyLevel],
-    location && LOCATION_LABELS[location],
+    formatContextFilters(selectContextFilters(state)),
   );
   return summary || 'Any course, any energy';
 }

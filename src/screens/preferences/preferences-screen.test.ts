@@ -27,7 +27,7 @@ test('the southern hemisphere gets July’s specials in January', async () => {
   expect(getButton('Open an indoor beach')).toBeOnTheScreen();
 });
 
-test('switching haptics off silences the pick and Done', async () => {
+test('the pick and Done play no haptic once haptics are off', async () => {
   const { device } = await renderApp({ url: '/preferences' });
 
   await toggleSwitch('Haptics');

@@ -11,8 +11,9 @@ import { useLayout } from '@/theme/use-layout';
 import { BenefitList } from './benefit-list';
 import { PickedActivityList } from './picked-activity-list';
 import { PremiumLayout } from './premium-layout';
-import { formatPrice, ProductList, StoreStatusCard } from './product-list';
+import { formatPrice, ProductList } from './product-list';
 import { PurchaseButton, PurchaseLinks } from './purchase-actions';
+import { StoreStatusCard } from './store-status-card';
 import { useBilling } from './use-billing';
 import { useProducts } from './use-products';
 import { openMenu } from '../shared/navigation';
@@ -53,7 +54,7 @@ export function PremiumOffer({ isPickLimit }: { isPickLimit: boolean }): ReactEl
   );
   const links = <PurchaseLinks billing={billing} />;
 
-  // At the pick limit, the free ways forward come first and the offer follows them.
+  // At the pick limit, the free actions come first and the offer follows them.
   if (isPickLimit) {
     return (
       <PremiumLayout

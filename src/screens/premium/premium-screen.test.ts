@@ -90,6 +90,14 @@ describe('buying', () => {
     expect(getButton('Subscribe')).toBeEnabled();
   });
 
+  test('an unconfirmed purchase is not offered for sale again', async () => {
+    await renderPremium({ purchaseStatus: 'unconfirmed' });
+
+    await pressButtons('Subscribe', 'Check with the store again');
+
+    expect(getButtonNames(/^(Subscribe|Check)/)).toEqual(['Check with the store again']);
+  });
+
   test('a pending purchase waits for approval, then shows success', async () => {
     const { billing } = await renderPremium({ purchaseStatus: 'pending' });
 

@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
-import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
+import { SupportingText } from '@/components/supporting-text';
 import { useAnnouncement } from '@/components/use-announcement';
 import { BILLING_STATUS_TEXT, openSubscriptionManagement } from '@/state/actions/premium-actions';
 import { useApp, useAppState } from '@/state/app-provider';
@@ -33,9 +33,7 @@ function ActiveSubscription({ isNew }: { isNew: boolean }): ReactElement {
         />
       }
     >
-      <AppText variant="body" color="onSurfaceVariant" isCentered>
-        {text}
-      </AppText>
+      <SupportingText variant="body" text={text} />
       <Card isPadded>
         <BenefitList />
       </Card>

@@ -3,13 +3,9 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { Column, flex, Row } from '@/components/box';
-import { Card } from '@/components/card';
 import { Icon } from '@/components/icon';
-import { ClocheLid } from '@/components/illustrations/cloche-illustration';
 import { Touchable } from '@/components/touchable';
-import { useAnnouncement } from '@/components/use-announcement';
 import type { Product } from '@/domain/services/billing-service';
-import { BILLING_STATUS_TEXT } from '@/state/actions/premium-actions';
 import { RADII, SPACING } from '@/theme/metrics';
 import { useAppTheme } from '@/theme/theme';
 
@@ -58,22 +54,6 @@ export function ProductList({ products, selectedId, onSelect }: ProductListProps
   );
 }
 
-/** Takes the place of the products until the store has provided them. */
-export function StoreStatusCard({ isLoading }: { isLoading: boolean }): ReactElement {
-  const text = isLoading ? 'Asking the store for today’s prices' : BILLING_STATUS_TEXT.unavailable;
-  useAnnouncement(isLoading ? null : text);
-  return (
-    <Card>
-      <Column gap="xs" isCentered style={styles.status}>
-        <ClocheLid width={88} expression={isLoading ? 'curious' : 'apologetic'} />
-        <AppText variant="label" isCentered>
-          {text}
-        </AppText>
-      </Column>
-    </Card>
-  );
-}
-
 const styles = StyleSheet.create({
   option: {
     gap: SPACING.sm,
@@ -84,5 +64,4 @@ const styles = StyleSheet.create({
     borderRadius: RADII.card,
   },
   optionText: { flex: 1, justifyContent: 'space-between', columnGap: SPACING.xs },
-  status: { padding: SPACING.sm },
 });

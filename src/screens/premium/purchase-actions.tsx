@@ -4,13 +4,11 @@ import type { ReactElement } from 'react';
 import { Row } from '@/components/box';
 import { Button } from '@/components/button';
 import type { Product } from '@/domain/services/billing-service';
-import type { BillingStatus } from '@/state/actions/premium-actions';
+import { useLayout } from '@/theme/use-layout';
 
+import { formatPrice } from './product-list';
 import type { Billing } from './use-billing';
 import { goBack } from '../shared/navigation';
-
-/** After these, the user may already have paid, so Subscribe is not offered again. */
-const POSSIBLY_PAID_STATUSES: (BillingStatus | null)[] = ['unconfirmed', 'not-saved'];
 
 type PurchaseButtonProps = {
   billing: Billing;
@@ -25,9 +23,16 @@ export function PurchaseButton({
   isLoading,
   onRetry,
 }: PurchaseButtonProps): ReactElement {
+  const { hasLargeText } = useLayout();
   if (billing.status === 'pending') return <Button label="Carry on" onPress={goBack} />;
-  if (POSSIBLY_PAID_STATUSES.includes(billing.status)) {
-    return <Button label="Check with the store again" onPress={billing.startRestore} />;
+  if (billing.hasUnsettledPurchase) {
+    return (
+      <Button
+        label="Check with the store again"
+        isBusy={billing.operation === 'restore'}
+        onPress={billing.startRestore}
+      />
+    );
   }
   if (!product) {
     return (
@@ -38,10 +43,12 @@ export function PurchaseButton({
       />
     );
   }
+  // With large text, the prices scroll while this button stays in view.
+  const label = hasLargeText ? `Subscribe, ${formatPrice(product)}` : 'Subscribe';
   const isPurchasing = billing.operation === 'purchase';
   return (
     <Button
-      label={isPurchasing ? 'Waiting for the store' : 'Subscribe'}
+      label={isPurchasing ? 'Waiting for the store' : label}
       isBusy={isPurchasing}
       onPress={() => billing.startPurchase(product.id)}
     />

@@ -14,6 +14,8 @@ export type Billing = {
   operation: BillingOperation | null;
   /** The result of the latest operation. */
   status: BillingStatus | null;
+  /** True once a purchase has produced a transaction without turning Premium on. */
+  hasUnsettledPurchase: boolean;
   startPurchase(productId: string): Promise<void>;
   startRestore(): Promise<void>;
 };
@@ -22,6 +24,7 @@ export function useBilling(): Billing {
   const app = useApp();
   const [operation, setOperation] = useState<BillingOperation | null>(null);
   const [status, setStatus] = useState<BillingStatus | null>(null);
+  const [hasUnsettledPurchase, setHasUnsettledPurchase] = useState(false);
 
   async function runOperation(
     name: BillingOperation,
@@ -30,13 +33,16 @@ export function useBilling(): Billing {
     if (operation) return;
     setOperation(name);
     setStatus(null);
-    setStatus(await action());
+    const result = await action();
+    if (result === 'unconfirmed' || result === 'not-saved') setHasUnsettledPurchase(true);
+    setStatus(result);
     setOperation(null);
   }
 
   return {
     operation,
     status,
+    hasUnsettledPurchase,
     startPurchase: (productId) => runOperation('purchase', () => purchasePremium(app, productId)),
     startRestore: () => runOperation('restore', () => restorePurchases(app)),
   };

@@ -44,3 +44,11 @@ test('the number of matches is announced once typing pauses', async () => {
 
   expect(getAnnouncements()).toEqual(['0 matches']);
 });
+
+test('the tag of the core activities is not searched', async () => {
+  await renderApp({ url: '/search' });
+
+  await enterText(FIELD_LABEL, 'house menu');
+
+  expect(getHeading('Not on your menu')).toBeOnTheScreen();
+});

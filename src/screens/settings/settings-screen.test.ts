@@ -34,16 +34,17 @@ test.each([
   expect(screen).toHavePathname(expectedPathname);
 });
 
-test('About has the version, the medical note, the privacy text and the terms', async () => {
+test.each([
+  ['the version', ['About'], 'Version 1.0.0'],
+  ['the medical note', ['About'], /It is not medical care/],
+  ['the privacy text', ['About', 'Privacy'], /An iPhone’s own device backup includes app data/],
+  ['the terms', ['About', 'Terms'], 'Cancelling'],
+])('About has %s', async (_content, buttonNames, expectedText) => {
   await renderSettings();
 
-  await pressButton('About');
-  expect(screen.getByText('Version 1.0.0')).toBeOnTheScreen();
-  expect(screen.getByText(/It is not medical care/)).toBeOnTheScreen();
-  await pressButton('Privacy');
-  expect(screen.getByText(/An iPhone’s own device backup includes app data/)).toBeOnTheScreen();
-  await pressButtons('Back', 'Terms');
-  expect(getHeading('Cancelling')).toBeOnTheScreen();
+  await pressButtons(...buttonNames);
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
 describe('the daily reminder', () => {

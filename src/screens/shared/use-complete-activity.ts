@@ -17,7 +17,7 @@ export function useCompleteActivity(activity: Activity): () => Promise<void> {
       hasCompleted.current = false;
       return;
     }
-    // Going back from the celebration leads to the tabs, never to the finished activity.
+    // Going back from CompletionScreen leads to the tabs, never to the finished activity.
     if (router.canDismiss()) router.dismissAll();
     router.push('/completion');
   };

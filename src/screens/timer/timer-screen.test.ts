@@ -92,7 +92,7 @@ test.each([
   expect(queryButton(/^Now serving/)).toBeNull();
 });
 
-test('a timer left open for 24 hours gives way to the Menu', async () => {
+test('a timer left open for 24 hours navigates to the Menu', async () => {
   const services = await renderTimer();
   await pressButton('Pause');
 

@@ -31,7 +31,7 @@ export function deleteOwnActivity(app: AppContext, activityId: string): Promise<
 }
 
 /** Unlike restoreActivity, it does not mark the activity as new. */
-function undoHideActivity(
+export function undoHideActivity(
   app: AppContext,
   activityId: string,
   previousCurrent: CurrentActivity | null,

@@ -228,3 +228,12 @@ test('a restore waits for a sign-in prompt that outlasts the query timeout', asy
 
   expect(await statusPromise).toBe('restored');
 });
+
+test('a purchase times out if the store does not answer before the payment sheet', async () => {
+  const app = await launchApp({ storeConnection: 'unresponsive' });
+
+  const statusPromise = purchasePremium(app, 'premium_yearly');
+  await jest.advanceTimersByTimeAsync(10_000);
+
+  expect(await statusPromise).toBe('unavailable');
+});

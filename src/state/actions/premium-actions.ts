@@ -78,9 +78,11 @@ export async function loadProducts(
   await awaitStoreQuery(app, app.services.billing.fetchProducts().then(onProducts));
 }
 
-/** Has no timeout, because the user controls how long the payment sheet stays open. */
 export async function purchasePremium(app: AppContext, productId: string): Promise<BillingStatus> {
-  const status = await logFailure(app, app.services.billing.purchaseProduct(productId));
+  const { billing } = app.services;
+  if ((await awaitStoreQuery(app, billing.fetchEntitlement())) === null) return 'unavailable';
+  // The store is reachable. This call has no timeout, because it shows the payment sheet.
+  const status = await logFailure(app, billing.purchaseProduct(productId));
   if (status !== 'purchased') return status ?? 'unavailable';
   await savePremiumStatus(app, true);
   return getGrantStatus(app, 'purchased');
