@@ -68,6 +68,7 @@ export const SCENARIOS = {
   'store-offline': { storeConnection: 'offline' },
   'store-slow': { storeConnection: 'unresponsive' },
   'purchase-pending': { purchaseStatus: 'pending' },
+  'purchase-unconfirmed': { purchaseStatus: 'unconfirmed' },
   'purchase-cancelled': { purchaseStatus: 'cancelled' },
   'purchase-refused': { purchaseStatus: 'refused' },
   'purchase-slow': { purchaseStatus: 'sheet-open' },

@@ -19,7 +19,12 @@ export function PointsCoin({ points, size }: { points: number; size: number }): 
         >
           +{points}
         </AppText>
-        <AppText variant="label" color="onAccent" allowFontScaling={false}>
+        <AppText
+          style={{ fontSize: size * 0.11, lineHeight: size * 0.14 }}
+          variant="label"
+          color="onAccent"
+          allowFontScaling={false}
+        >
           points
         </AppText>
       </Circle>

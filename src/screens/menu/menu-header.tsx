@@ -67,7 +67,7 @@ export function MenuHero(): ReactElement {
             </AppText>
             {!hasLargeText && (
               <View>
-                <ClocheIllustration width={isNarrow ? 64 : 122} expression={expression} />
+                <ClocheIllustration width={isNarrow ? 54 : 122} expression={expression} />
                 <View style={styles.sparkle}>
                   <Sparkle size={isNarrow ? 9 : 14} color={colors.accent} />
                 </View>

@@ -40,8 +40,8 @@ export function OnboardingPanel({
   isActive: boolean;
 }): ReactElement {
   const { colors } = useAppTheme();
-  const { windowWidth, windowHeight, contentWidth, gutter, isCompact } = useLayout();
-  const size = Math.min(contentWidth * 0.88, windowHeight * 0.4);
+  const { windowWidth, windowHeight, contentWidth, gutter, isCompact, hasLargeText } = useLayout();
+  const size = Math.min(contentWidth * 0.88, windowHeight * (hasLargeText ? 0.22 : 0.4));
   useAnnouncement(isActive ? `${panel.title} ${panel.text}` : null);
   return (
     <Column
@@ -49,7 +49,7 @@ export function OnboardingPanel({
       isCentered
       style={{ width: windowWidth, paddingHorizontal: gutter }}
     >
-      <View aria-hidden style={[flex.center, styles.artwork]}>
+      <View aria-hidden style={[flex.center, styles.artwork, !hasLargeText && flex.grow]}>
         <Sparkles layout="corners">
           <Circle size={size} color={colors.brandVariant}>
             <panel.Artwork size={size} />
@@ -74,6 +74,6 @@ export function OnboardingPanel({
 }
 
 const styles = StyleSheet.create({
-  artwork: { flexGrow: 1, paddingVertical: SPACING.sm },
+  artwork: { paddingVertical: SPACING.sm },
   text: { width: '100%', maxWidth: 330, paddingBottom: SPACING.xs },
 });

@@ -114,6 +114,6 @@ export function PackUnlockedScreen(): ReactElement {
 const styles = StyleSheet.create({
   heading: { paddingTop: SPACING.xxl, paddingBottom: SPACING.xs },
   tile: { transform: [{ rotate: '-7deg' }] },
-  star: { position: 'absolute', top: 0, right: 0 },
+  star: { position: 'absolute', bottom: 0, left: SPACING.xs },
   lid: { transform: [{ rotate: '9deg' }] },
 });

@@ -17,6 +17,7 @@ import { useLayout } from '@/theme/use-layout';
 
 import { goBack } from '../shared/navigation';
 import { Screen, type FooterProps } from '../shared/screen';
+import { HEADER_ROW_HEIGHT } from '../shared/screen-header';
 
 type PremiumLayoutProps = FooterProps & {
   /** Shows the cloche instead of the chef's hat. */
@@ -39,13 +40,31 @@ export function PremiumLayout({
   return (
     <Screen
       headerBackground="brand"
-      cornerButton={
-        <IconButton
-          icon="close"
-          accessibilityLabel="Close"
-          background="brandVariant"
-          onPress={goBack}
-        />
+      header={
+        <Column
+          isCentered
+          style={{
+            minHeight: HEADER_ROW_HEIGHT,
+            paddingTop: SPACING.xs,
+            paddingBottom: SPACING.xxs,
+          }}
+        >
+          <View style={{ position: 'absolute', top: SPACING.xs, left: gutter }}>
+            <IconButton
+              icon="close"
+              accessibilityLabel="Close"
+              background="brandVariant"
+              onPress={goBack}
+            />
+          </View>
+          <Sparkles layout="sides">
+            {expression ? (
+              <ClocheIllustration width={artworkSize * 1.5} expression={expression} />
+            ) : (
+              <CourseIllustration course="special" size={artworkSize} />
+            )}
+          </Sparkles>
+        </Column>
       }
       hero={
         <View style={{ marginBottom: SPACING.md }}>
@@ -54,22 +73,15 @@ export function PremiumLayout({
             style={{
               backgroundColor: colors.brand,
               paddingHorizontal: gutter,
-              paddingVertical: SPACING.sm,
+              paddingBottom: SPACING.sm,
             }}
           >
-            <Sparkles layout="sides">
-              {expression ? (
-                <ClocheIllustration width={artworkSize * 1.5} expression={expression} />
-              ) : (
-                <CourseIllustration course="special" size={artworkSize} />
-              )}
-            </Sparkles>
             <AppText
               role="heading"
               variant={isCompact ? 'title' : 'display'}
               color="onBrand"
               isCentered
-              style={{ marginTop: expression ? SPACING.sm : SPACING.xxs }}
+              style={{ marginTop: SPACING.xxs }}
             >
               {title}
             </AppText>

@@ -25,20 +25,21 @@ export function PremiumOffer({ isPickLimit }: { isPickLimit: boolean }): ReactEl
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const product = products.find(({ id }) => id === selectedId) ?? products[0];
 
+  const isUnavailable = !product && !isLoading;
   const offer = (
     <>
+      {isUnavailable && <StoreStatusCard isLoading={false} />}
       <BenefitList />
-      {product ? (
+      {!product && isLoading && <StoreStatusCard isLoading />}
+      {product && (
         <ProductList products={products} selectedId={product.id} onSelect={setSelectedId} />
-      ) : (
-        <StoreStatusCard isLoading={isLoading} />
       )}
     </>
   );
   const renewalText = product ? `Renews at ${formatPrice(product)} until you cancel.\n` : '';
   const renewalNote = <SupportingText text={`${renewalText}The menu itself is always free.`} />;
   // Without products, StoreStatusCard already says that the store is unavailable.
-  const isStatusRedundant = billing.status === 'unavailable' && !product && !isLoading;
+  const isStatusRedundant = billing.status === 'unavailable' && isUnavailable;
   const purchaseAction = (
     <>
       {billing.status && !isStatusRedundant && (

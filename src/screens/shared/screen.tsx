@@ -21,8 +21,6 @@ type ScreenProps = ScreenFrameProps &
   FooterProps & {
     /** Full-width content that continues the header's background. */
     hero?: ReactNode;
-    /** A button that floats over the top corner, for a screen with no header. */
-    cornerButton?: ReactNode;
     /** A new value scrolls back to the top. */
     contentKey?: string | number;
     /** A form's content offset to scroll to, for each new object and when the keyboard opens. */
@@ -32,7 +30,6 @@ type ScreenProps = ScreenFrameProps &
 /** A scrolling screen that stays clear of the safe areas and the keyboard. */
 export function Screen({
   hero,
-  cornerButton,
   footerNote,
   primaryAction,
   secondaryActions,
@@ -89,11 +86,6 @@ export function Screen({
         style={flex.fill}
       >
         <View style={flex.fill}>
-          {cornerButton && (
-            <View style={{ position: 'absolute', top: SPACING.xs, left: gutter, zIndex: 1 }}>
-              {cornerButton}
-            </View>
-          )}
           <ScrollView
             ref={scrollView}
             bounces={!hero}

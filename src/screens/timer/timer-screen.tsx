@@ -23,6 +23,8 @@ import { Screen } from '../shared/screen';
 import { useLastDefined } from '../shared/use-last-defined';
 import { useRemainingMs } from '../shared/use-remaining-ms';
 
+const LONG_TEXT_LENGTH = 220;
+
 const RUNNING_NOTE = 'Stop whenever you like. It still counts.';
 const ENDED_NOTE = 'That’s the time. Finish or carry on.';
 
@@ -32,6 +34,9 @@ function TimerContent({ activity, timer }: { activity: Activity; timer: Timer })
   const hasEnded = remainingMs === 0;
   useTimerFeedback(hasEnded);
 
+  // The text must not push the countdown off the screen.
+  const isRingFirst =
+    isCompact || activity.title.length + activity.instructions.length > LONG_TEXT_LENGTH;
   const ring = (
     <View style={[flex.grow, flex.center]}>
       <TimerRing
@@ -56,8 +61,7 @@ function TimerContent({ activity, timer }: { activity: Activity; timer: Timer })
       }
     >
       {!hasEnded && <PermissionNotice kind="timer" />}
-      {/* Where the text could fill the screen, the ring comes first. */}
-      {isCompact && ring}
+      {isRingFirst && ring}
       <Column gap="xxs">
         {!isCompact && (
           <AppText variant="italic" color="onSurfaceVariant" isCentered>
@@ -72,7 +76,7 @@ function TimerContent({ activity, timer }: { activity: Activity; timer: Timer })
           variant={isCompact ? 'caption' : 'bodySmall'}
         />
       </Column>
-      {!isCompact && ring}
+      {!isRingFirst && ring}
     </Screen>
   );
 }

@@ -21,7 +21,7 @@ export const BILLING_STATUS_TEXT: Record<BillingStatus, string> = {
   refused: 'The store didn’t accept the payment, so nothing has changed.',
   'nothing-to-restore': 'There’s no subscription to restore on this store account.',
   unavailable: 'Store unavailable, try later',
-  'not-saved': 'You’re subscribed, but this phone couldn’t save that. Please restore purchases.',
+  'not-saved': 'You’re subscribed, but this phone couldn’t save that. Please check again.',
 };
 
 /** Resolves to null on a rejection or a timeout. query keeps running, so a late result applies. */

@@ -42,7 +42,7 @@ export const MENU_STATES = {
   },
   premium: { scenario: 'premium', text: '160', hasEnd: true },
   lapsed: { scenario: 'lapsed', text: '540' },
-  'pick-limit': { scenario: 'pick-limit', text: 'What sounds good?' },
+  'pick-limit': { scenario: 'pick-limit', text: 'The chef is resting' },
   'many-points': { scenario: 'long-history', text: '20,000' },
   'long-text': { scenario: 'long-text', steps: [scrollDown(380)], text: 'Rearrange the whole' },
   'current-activity': {

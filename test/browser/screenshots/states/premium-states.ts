@@ -14,6 +14,7 @@ export const PREMIUM_STATES = {
   cancelled: { ...PURCHASE, scenario: 'purchase-cancelled', text: 'Purchase cancelled' },
   refused: { ...PURCHASE, scenario: 'purchase-refused', text: 'didn’t accept the payment' },
   'not-saved': { ...PURCHASE, scenario: 'save-error', text: 'couldn’t save that' },
+  unconfirmed: { ...PURCHASE, scenario: 'purchase-unconfirmed', text: 'hasn’t confirmed that yet' },
   purchased: { ...PURCHASE, text: 'Come on in', hasEnd: true },
   subscribed: { ...OFFER, scenario: 'premium', text: 'The kitchen is yours' },
   'nothing-to-restore': { ...RESTORE, text: 'no subscription to restore' },
