@@ -1,7 +1,7 @@
 import type { ScreenStates } from '../screen-state';
 
 const OFFER = { route: '/premium', hasEnd: true };
-const PURCHASE = { route: '/premium', steps: ['Subscribe'] };
+const PURCHASE = { route: '/premium', steps: [/^Subscribe/] };
 const RESTORE = { route: '/premium', steps: ['Restore purchases'] };
 
 export const PREMIUM_STATES = {
