@@ -101,7 +101,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs,
   },
   titleLine: { flexDirection: 'row', alignItems: 'flex-end', gap: 6 },
-  leader: { flexGrow: 1, minWidth: SPACING.lg, height: 2, marginBottom: 5, overflow: 'hidden' },
+  leader: { flexGrow: 1, height: 2, marginBottom: 5, overflow: 'hidden' },
   leaderDots: { position: 'absolute' },
   duration: { maxWidth: '40%', flexShrink: 0, textAlign: 'right' },
 });
