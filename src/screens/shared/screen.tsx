@@ -46,7 +46,7 @@ export function Screen({
   const [isOverflowing, setIsOverflowing] = useState(false);
 
   useEffect(() => {
-    if (scrollAnchor) scrollView.current?.scrollTo(scrollAnchor);
+    if (scrollAnchor) scrollView.current?.scrollTo({ ...scrollAnchor, animated: false });
   }, [scrollAnchor]);
 
   useEffect(() => {
@@ -57,7 +57,8 @@ export function Screen({
   function updateHeight(name: 'viewport' | 'content', height: number): void {
     heights.current[name] = height;
     setIsOverflowing(heights.current.content > heights.current.viewport + SPACING.xs);
-    if (scrollAnchor && name === 'viewport') scrollView.current?.scrollTo(scrollAnchor);
+    if (scrollAnchor && name === 'viewport')
+      scrollView.current?.scrollTo({ ...scrollAnchor, animated: false });
   }
 
   const hasFooter = Boolean(primaryAction);
