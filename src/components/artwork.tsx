@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { Course } from '@/domain/course';
 import { useAppTheme } from '@/theme/theme';
-import { COURSE_TINT_NAMES, type TintName } from '@/theme/tints';
+import { COURSE_TINT_NAMES, LIGHT_TINTS, type TintName } from '@/theme/tints';
 
 import { Circle } from './circle';
 import { CourseIllustration } from './illustrations/course-illustration';
@@ -28,8 +28,14 @@ export function Artwork({
   );
 }
 
-export function ArtworkBadge({ subject, size }: ArtworkProps): ReactElement {
-  const { tints } = useAppTheme();
+type ArtworkBadgeProps = ArtworkProps & {
+  /** Uses the light tint in both themes. */
+  isAlwaysLight?: boolean;
+};
+
+export function ArtworkBadge({ subject, size, isAlwaysLight }: ArtworkBadgeProps): ReactElement {
+  const theme = useAppTheme();
+  const tints = isAlwaysLight ? LIGHT_TINTS : theme.tints;
   return (
     <Circle size={size} color={tints[getTintName(subject)].container}>
       <Artwork subject={subject} size={Math.round(size * 0.72)} />

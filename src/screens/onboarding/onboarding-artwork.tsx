@@ -2,15 +2,14 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Path, Rect, Svg } from 'react-native-svg';
 
-import { Artwork, getTintName, type ArtworkSubject } from '@/components/artwork';
-import { Circle } from '@/components/circle';
+import { ArtworkBadge } from '@/components/artwork';
 import { ClocheIllustration } from '@/components/illustrations/cloche-illustration';
 import { Stroke } from '@/components/illustrations/stroke';
 import { PointsCoin } from '@/components/points-coin';
 import type { Course } from '@/domain/course';
 import { POINTS_PER_COMPLETION } from '@/domain/points';
 import { LIGHT_COLORS } from '@/theme/colors';
-import { LIGHT_TINTS, VIVID_COLORS } from '@/theme/tints';
+import { VIVID_COLORS } from '@/theme/tints';
 
 type ArtworkProps = { size: number };
 
@@ -22,14 +21,6 @@ const PACK_POSITIONS = [
   { packId: 'slow-mornings', left: 0.36, top: 0.72 },
   { packId: 'rainy-days', left: 0.7, top: 0.52 },
 ];
-
-function LightBadge({ subject, size }: { subject: ArtworkSubject; size: number }): ReactElement {
-  return (
-    <Circle size={size} color={LIGHT_TINTS[getTintName(subject)].container}>
-      <Artwork subject={subject} size={size * 0.72} />
-    </Circle>
-  );
-}
 
 /** A printed menu card. It keeps its light colours in the dark theme, as the cloche does. */
 export function MenuArtwork({ size }: ArtworkProps): ReactElement {
@@ -69,7 +60,7 @@ export function MenuArtwork({ size }: ArtworkProps): ReactElement {
           key={course}
           style={{ position: 'absolute', left: size * 0.255, top: size * (0.32 + index * 0.18) }}
         >
-          <LightBadge subject={{ course }} size={size * 0.155} />
+          <ArtworkBadge isAlwaysLight subject={{ course }} size={size * 0.155} />
         </View>
       ))}
     </View>
@@ -88,7 +79,7 @@ export function PointsArtwork({ size }: ArtworkProps): ReactElement {
       </View>
       {PACK_POSITIONS.map(({ packId, left, top }) => (
         <View key={packId} style={{ position: 'absolute', left: size * left, top: size * top }}>
-          <LightBadge subject={{ packId }} size={size * 0.28} />
+          <ArtworkBadge isAlwaysLight subject={{ packId }} size={size * 0.28} />
         </View>
       ))}
     </>

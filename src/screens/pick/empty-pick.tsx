@@ -7,7 +7,7 @@ import { useApp, useAppState } from '@/state/app-provider';
 import {
   selectCourseFilter,
   selectEligibleActivities,
-  selectRemainingPickCount,
+  selectIsAtPickLimit,
 } from '@/state/selectors/menu-selectors';
 
 import { EMPTY_COURSE_TEXT, useHasVisibleActivities } from '../shared/empty-scope';
@@ -20,10 +20,10 @@ export function EmptyPick({ packId }: { packId: string | null }): ReactElement {
   const course = useAppState(selectCourseFilter);
   const canPick = useAppState((state) => selectEligibleActivities(state, packId).length > 0);
   const isFilteredOut = useHasVisibleActivities(course, packId);
-  const hasNoPicksLeft = useAppState(selectRemainingPickCount) === 0;
+  const isAtPickLimit = useAppState(selectIsAtPickLimit);
   const pickActivity = usePickActivity(packId, null);
 
-  if (hasNoPicksLeft) {
+  if (isAtPickLimit) {
     return (
       <EmptyState
         isOnBrand

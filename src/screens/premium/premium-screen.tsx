@@ -7,7 +7,7 @@ import { SupportingText } from '@/components/supporting-text';
 import { useAnnouncement } from '@/components/use-announcement';
 import { BILLING_STATUS_TEXT, openSubscriptionManagement } from '@/state/actions/premium-actions';
 import { useApp, useAppState } from '@/state/app-provider';
-import { selectRemainingPickCount } from '@/state/selectors/menu-selectors';
+import { selectIsAtPickLimit } from '@/state/selectors/menu-selectors';
 import { selectIsPremium } from '@/state/selectors/profile-selectors';
 
 import { BenefitList } from './benefit-list';
@@ -44,8 +44,8 @@ function ActiveSubscription({ isNew }: { isNew: boolean }): ReactElement {
 export function PremiumScreen(): ReactElement {
   const { reason } = useLocalSearchParams<{ reason?: string }>();
   const isPremium = useAppState(selectIsPremium);
-  const hasNoPicksLeft = useAppState(selectRemainingPickCount) === 0;
+  const isAtPickLimit = useAppState(selectIsAtPickLimit);
   const [wasPremium] = useState(isPremium);
   if (isPremium) return <ActiveSubscription isNew={!wasPremium} />;
-  return <PremiumOffer isPickLimit={reason === 'pick-limit' && hasNoPicksLeft} />;
+  return <PremiumOffer isPickLimit={reason === 'pick-limit' && isAtPickLimit} />;
 }

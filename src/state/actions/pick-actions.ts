@@ -1,9 +1,9 @@
-import { drawActivity, getRecentPickIds, getRemainingPickCount, planPick } from '@/domain/pick';
+import { drawActivity, getRecentPickIds, planPick } from '@/domain/pick';
 
 import type { AppContext } from '../app-context';
 import { playHaptic } from './device-actions';
 import { runWriteTask } from './run-action';
-import { selectEligibleActivities } from '../selectors/menu-selectors';
+import { selectEligibleActivities, selectIsAtPickLimit } from '../selectors/menu-selectors';
 
 type PickStatus = 'picked' | 'nothing-eligible' | 'limit-reached';
 
@@ -15,7 +15,7 @@ export function pickRandomActivity(
   const { device } = app.services;
   return runWriteTask(app, async ({ database, state, now }) => {
     const { records } = state;
-    if (getRemainingPickCount(records, now.localDate) === 0) return 'limit-reached';
+    if (selectIsAtPickLimit(state)) return 'limit-reached';
 
     const eligibleActivities = selectEligibleActivities(state, packId);
     const activity = drawActivity(

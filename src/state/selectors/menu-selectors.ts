@@ -43,6 +43,10 @@ export function selectRemainingPickCount(state: AppState): number | null {
   return getRemainingPickCount(state.records, state.now.localDate);
 }
 
+export function selectIsAtPickLimit(state: AppState): boolean {
+  return selectRemainingPickCount(state) === 0;
+}
+
 export const selectNewActivityIds = createSelector(
   [
     (state) => state.catalogue.activities,
